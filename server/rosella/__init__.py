@@ -1,0 +1,1 @@
+"""Rosella API server."""
