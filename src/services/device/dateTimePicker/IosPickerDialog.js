@@ -1,0 +1,37 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { PickerSheet } from './PickerSheet';
+import { PICKER_TIME_ZONE, toPickerDate, toPickerRange, toWallClockValue } from './wallClockValue';
+
+// iOS takes the hour format from the locale. en-GB has 24-hour times and weeks that start on Monday.
+const PICKER_LOCALE = 'en-GB';
+
+/** @param {import('./index').PickerDialogProps} props */
+export function IosPickerDialog({ mode, title, value, minimumDate, maximumDate, onConfirm, onDismiss }) {
+  const theme = useTheme();
+  const [selectedValue, setSelectedValue] = useState(value);
+
+  return (
+    <PickerSheet title={title} onConfirm={() => onConfirm(selectedValue)} onDismiss={onDismiss}>
+      <DateTimePicker
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        locale={PICKER_LOCALE}
+        timeZoneName={PICKER_TIME_ZONE}
+        value={toPickerDate(mode, selectedValue)}
+        {...toPickerRange({ minimumDate, maximumDate })}
+        accentColor={theme.colors.primary}
+        themeVariant={theme.dark ? 'dark' : 'light'}
+        style={styles.picker}
+        onValueChange={(event, pickerDate) => setSelectedValue(toWallClockValue(mode, pickerDate))}
+      />
+    </PickerSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

@@ -1,0 +1,40 @@
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Button, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** A native modal, so that it also opens above another sheet, with Cancel and OK around `title`. */
+export function PickerSheet({ title, onConfirm, onDismiss, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onDismiss}>
+      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={onDismiss} />
+        <View style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
+          <View style={styles.toolbar}>
+            <Button contentStyle={styles.button} onPress={onDismiss}>
+              Cancel
+            </Button>
+            <Text role="heading" variant="titleMedium" style={styles.title}>
+              {title}
+            </Text>
+            <Button contentStyle={styles.button} onPress={onConfirm}>
+              OK
+            </Button>
+          </View>
+          {children}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  dismissArea: { flex: 1 },
+  sheet: { borderTopLeftRadius: 16, borderTopRightRadius: 16 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', padding: 8 },
+  title: { flex: 1, textAlign: 'center' },
+  button: { minHeight: 48 },
+});
