@@ -1,0 +1,5 @@
+export const consoleCrashReporter = {
+  recordError(error, contextName) {
+    console.warn(`Non-fatal error in ${contextName}:`, error);
+  },
+};

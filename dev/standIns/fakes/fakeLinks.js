@@ -1,0 +1,16 @@
+export function createFakeLinks() {
+  const openedLinks = [];
+
+  async function recordLink(link) {
+    openedLinks.push(link);
+    return true;
+  }
+
+  return {
+    openedLinks,
+    openUrl: (url) => recordLink({ type: 'url', url }),
+    callPhone: (phoneNumber) => recordLink({ type: 'call', phoneNumber }),
+    openDirections: (destination) => recordLink({ type: 'directions', ...destination }),
+    openSettings: () => recordLink({ type: 'settings' }),
+  };
+}
