@@ -1,0 +1,33 @@
+import * as dateTime from '../src/utils/dateTime';
+
+export const ORGANISATION = {
+  id: '00000000-0000-4000-8000-000000000001',
+  name: 'Banksia Support',
+  timeZone: 'Australia/Sydney',
+  state: 'NSW',
+  createdAt: '2027-01-04T00:00:00Z',
+};
+
+export const WORKER = {
+  id: '00000000-0000-4000-8000-000000000002',
+  orgId: ORGANISATION.id,
+  role: 'worker',
+  name: 'Mia Rossi',
+  email: 'mia@example.org',
+  phone: null,
+  active: true,
+};
+
+export const COORDINATOR = {
+  ...WORKER,
+  id: '00000000-0000-4000-8000-000000000003',
+  role: 'coordinator',
+  name: 'Hannah Brooks',
+  email: 'hannah@example.org',
+};
+
+/** Converts a time in the organisation's zone, such as '2027-03-08 09:00', to an ISO instant. */
+export function toInstant(localDateTime) {
+  const [date, time] = localDateTime.split(' ');
+  return dateTime.toInstant(date, time, ORGANISATION.timeZone).toISOString();
+}
