@@ -1,0 +1,36 @@
+import { QueryClient } from '@tanstack/react-query';
+
+const STALE_TIME_MS = 30_000;
+const COORDINATOR_GC_TIME_MS = 30 * 60_000;
+const MAX_PERSISTED_AGE_MS = 15 * 24 * 60 * 60_000;
+
+/** Creates the cache of server data for one signed-in user. */
+export function createQueryClient({ role }) {
+  return new QueryClient({
+    defaultOptions: {
+      // networkMode 'always' attempts every request, because the network service can be wrong.
+      queries: {
+        networkMode: 'always',
+        staleTime: STALE_TIME_MS,
+        // A worker's prefetched offline data has no observer, so it must never be collected.
+        gcTime: role === 'worker' ? Infinity : COORDINATOR_GC_TIME_MS,
+        refetchOnWindowFocus: 'always',
+        refetchOnReconnect: 'always',
+        retry: shouldRetryQuery,
+      },
+      mutations: { networkMode: 'always' },
+      dehydrate: { shouldDehydrateQuery: shouldPersistQuery },
+    },
+  });
+}
+
+function shouldRetryQuery(failureCount, error) {
+  return failureCount === 0 && error.isRetryable === true && error.kind !== 'timeout';
+}
+
+/** Data outlives a failed refetch, unless the API answered that the user may no longer read it. */
+function shouldPersistQuery({ meta, state }) {
+  const hasLostAccess = state.error?.kind === 'refusal' && [403, 404].includes(state.error.status);
+  const isExpired = Date.now() - state.dataUpdatedAt > MAX_PERSISTED_AGE_MS;
+  return meta?.persist === true && state.data !== undefined && !hasLostAccess && !isExpired;
+}
