@@ -1,0 +1,3 @@
+export function buildToken(userId) {
+  return `token-of-${userId}`;
+}
