@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useStores } from '../contexts/StoresContext';
+import { isUnsent } from '../utils/queueEntries';
+
+export function useQueue(selector) {
+  return useStore(useStores().queueStore, selector);
+}
+
+export function useQueueEntries() {
+  return useQueue((state) => state.entries);
+}
+
+/** Returns the number of waiting and rejected entries. */
+export function useUnsentCount() {
+  return useQueue((state) => state.entries.filter(isUnsent).length);
+}
+
+export function useEnqueueCaseNote() {
+  return useQueue((state) => state.enqueueCaseNote);
+}
+
+/**
+ * Returns the queued notes about `participantId`, newest first, each with a `sendStatus` of 'waiting',
+ * 'rejected' or 'sent'. A fetched list can already hold a note with the same id.
+ */
+export function usePendingCaseNotes(participantId) {
+  const entries = useQueueEntries();
+  return useMemo(
+    () =>
+      entries
+        .filter(({ type, payload }) => type === 'caseNote' && payload.participantId === participantId)
+        .map(({ payload, status }) => ({ ...payload, sendStatus: status }))
+        .reverse(),
+    [entries, participantId],
+  );
+}

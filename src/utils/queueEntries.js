@@ -1,0 +1,17 @@
+/** Predicates and selectors over the offline queue's entries. */
+
+export function isUnsent(entry) {
+  return entry.status !== 'sent';
+}
+
+/** Whether `entry` is a clock event that has changed its shift or is expected to. */
+export function isEffectiveClockEntry(entry) {
+  return entry.type === 'clockEvent' && entry.status !== 'rejected' && !entry.needsReview;
+}
+
+export function findEffectiveClockEntry(entries, shiftId, kind) {
+  return entries.find(
+    (entry) =>
+      isEffectiveClockEntry(entry) && entry.payload.shiftId === shiftId && entry.payload.kind === kind,
+  );
+}
