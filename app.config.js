@@ -10,6 +10,14 @@ const BRAND_COLOR = '#1565C0';
 const LIGHT_BACKGROUND_COLOR = '#F4F6FA';
 const DARK_BACKGROUND_COLOR = '#121212';
 
+// WRITE_EXTERNAL_STORAGE is not listed: expo-image-picker needs it for the camera before Android 10.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
 // `false` removes a permission that the library would otherwise declare.
 const DEVICE_PLUGINS = [
   [
@@ -85,7 +93,13 @@ module.exports = function createAppConfig() {
       buildNumber: String(settings.buildNumber),
       googleServicesFile: settings.iosGoogleServicesFile,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+      infoPlist: {
+        RCTAsyncStorageExcludeFromBackup: true,
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          NSAllowsLocalNetworking: !settings.isRelease,
+        },
+      },
     },
     android: {
       package: settings.applicationId,
@@ -93,10 +107,14 @@ module.exports = function createAppConfig() {
       googleServicesFile: settings.androidGoogleServicesFile,
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
       allowBackup: false,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
       ...DEVICE_PLUGINS,
-      ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+      ['expo-dev-client', { addGeneratedScheme: !settings.isRelease }],
+      './plugins/withDocumentsExcludedFromBackup',
+      // Firebase's Swift package supports only dynamic linkage.
+      ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
       ...(settings.isRelease ? CRASHLYTICS_PLUGINS : []),
     ],
     extra: { apiUrl: settings.apiUrl },

@@ -12,11 +12,6 @@ export const documentPicker = {
       type: mimeTypes,
       copyToCacheDirectory: true,
     });
-    if (canceled) {
-      return null;
-    }
-    const [{ uri, name, mimeType }] = assets;
-    // Android fails a multipart request whose file part has no content type.
-    return storePickedFile({ uri, name, mimeType: mimeType ?? 'application/octet-stream' }, 'temporary');
+    return canceled ? null : storePickedFile(assets[0], 'temporary');
   },
 };

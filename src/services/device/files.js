@@ -1,7 +1,11 @@
+import { randomUUID } from 'expo-crypto';
 import * as Sharing from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import { resolveDirectory, resolveFile } from './localFiles';
+
+// shareAsync can resolve before the file is read: Android's receiving app reads it in its own time, and
+// iOS resolves when the user backs out of one target while the share sheet stays open.
+const SHARED_FILE_LIFETIME_MS = 10 * 60_000;
 
 /** @typedef {import('./localFiles').LocalFile} LocalFile */
 
@@ -13,17 +17,17 @@ function deleteIfPresent(fileOrDirectory) {
 
 export const files = {
   /**
-   * Writes `text` as UTF-8, unchanged, and opens the share sheet.
+   * Writes `text` as UTF-8, unchanged, opens the share sheet, and deletes the file afterwards.
    * @param {{ fileName: string, mimeType: string, text: string }} textFile
    */
   async shareTextFile({ fileName, mimeType, text }) {
-    const file = resolveFile({ directory: 'temporary', path: fileName });
-    file.create({ intermediates: true, overwrite: true });
-    file.write(text);
-    await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
-    // On Android the receiving app can read the file after shareAsync resolves.
-    if (Platform.OS === 'ios') {
-      file.delete();
+    const file = resolveFile({ directory: 'temporary', path: `${randomUUID()}/${fileName}` });
+    try {
+      file.create({ intermediates: true });
+      file.write(text);
+      await Sharing.shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+    } finally {
+      setTimeout(() => deleteIfPresent(file.parentDirectory), SHARED_FILE_LIFETIME_MS);
     }
   },
 

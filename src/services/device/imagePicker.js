@@ -1,9 +1,9 @@
-import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { storePickedFile } from './localFiles';
 import { toPermissionStatus } from './permissionStatus';
 
+// A quality below 1 makes Android re-encode HEIC, which the server does not decode, as JPEG.
 const PHOTO_OPTIONS = { mediaTypes: ['images'], quality: 0.7 };
 
 /**
@@ -17,11 +17,7 @@ async function storePhotos({ canceled, assets }) {
   if (canceled) {
     return { status: 'cancelled', photos: [] };
   }
-  const photos = await Promise.all(
-    assets.map(({ uri, mimeType }) =>
-      storePickedFile({ uri, name: Paths.basename(uri), mimeType: mimeType ?? 'image/jpeg' }, 'drafts'),
-    ),
-  );
+  const photos = await Promise.all(assets.map((asset) => storePickedFile(asset, 'drafts')));
   return { status: 'picked', photos };
 }
 
@@ -45,7 +41,7 @@ export const imagePicker = {
       ...PHOTO_OPTIONS,
       allowsMultipleSelection: true,
       selectionLimit: limit,
-      // Makes iOS convert HEIC, which the server does not decode, to JPEG.
+      // Without this, iOS returns HEIC at any quality.
       preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     return storePhotos(result);

@@ -24,17 +24,18 @@ export function resolveFile({ directory, path }) {
 
 /**
  * Moves a picker's copy of a file into `directory`.
- * @param {{ uri: string, name: string, mimeType: string }} pickedFile
+ * @param {{ uri: string, name?: string }} pickedFile
  * @param {LocalFile['directory']} directory
  * @returns {Promise<LocalFile>}
  */
-export async function storePickedFile({ uri, name, mimeType }, directory) {
+export async function storePickedFile({ uri, name }, directory) {
   const file = new File(uri);
   const localFile = {
     directory,
     path: `${randomUUID()}${file.extension}`,
-    name,
-    mimeType,
+    name: name ?? file.name,
+    // Android fails a multipart request whose file part has no content type.
+    mimeType: file.type || 'application/octet-stream',
     sizeBytes: file.size,
   };
   resolveDirectory(directory).create({ idempotent: true });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { PickerSheet } from './PickerSheet';
-import { PICKER_TIME_ZONE, toPickerDate, toPickerRange, toWallClockValue } from './wallClockValue';
+import { toPickerProps, toWallClockValue } from './wallClockValue';
 
 // iOS takes the hour format from the locale. en-GB has 24-hour times and weeks that start on Monday.
 const PICKER_LOCALE = 'en-GB';
@@ -17,12 +17,9 @@ export function IosPickerDialog({ mode, title, value, minimumDate, maximumDate, 
   return (
     <PickerSheet title={title} onConfirm={() => onConfirm(selectedValue)} onDismiss={onDismiss}>
       <DateTimePicker
-        mode={mode}
+        {...toPickerProps({ mode, value: selectedValue, minimumDate, maximumDate })}
         display={mode === 'date' ? 'inline' : 'spinner'}
         locale={PICKER_LOCALE}
-        timeZoneName={PICKER_TIME_ZONE}
-        value={toPickerDate(mode, selectedValue)}
-        {...toPickerRange({ minimumDate, maximumDate })}
         accentColor={theme.colors.primary}
         themeVariant={theme.dark ? 'dark' : 'light'}
         style={styles.picker}

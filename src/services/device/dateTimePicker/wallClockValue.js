@@ -1,27 +1,28 @@
-/**
- * The native pickers exchange instants. In UTC every wall-clock value is exactly one instant, so a time
- * that daylight saving skips reaches the form's validation instead of being shifted by the picker.
- */
-export const PICKER_TIME_ZONE = 'UTC';
+import { lightFormat } from 'date-fns/lightFormat';
 
-/**
- * @param {'date' | 'time'} mode
- * @param {string} value `YYYY-MM-DD` or `HH:mm`.
- */
-export function toPickerDate(mode, value) {
-  return new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
+// The native pickers exchange instants, so each mode needs a zone in which its values are unambiguous.
+// A time is in UTC: one that daylight saving skips then reaches the form's validation unshifted.
+// A date is noon in the phone's zone, because Android draws the date limits in that zone.
+
+function toLocalNoon(date) {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day, 12);
 }
 
-/** The inverse of `toPickerDate`. */
-export function toWallClockValue(mode, pickerDate) {
-  const [date, time] = pickerDate.toISOString().split('T');
-  return mode === 'date' ? date : time.slice(0, 'HH:mm'.length);
-}
-
-/** Converts optional `YYYY-MM-DD` limits to the picker's props. */
-export function toPickerRange({ minimumDate, maximumDate }) {
+/** Converts wall-clock strings to the props of the native picker. */
+export function toPickerProps({ mode, value, minimumDate, maximumDate }) {
+  if (mode === 'time') {
+    return { mode, value: new Date(`2000-01-01T${value}:00Z`), timeZoneName: 'UTC' };
+  }
   return {
-    minimumDate: minimumDate ? toPickerDate('date', minimumDate) : undefined,
-    maximumDate: maximumDate ? toPickerDate('date', maximumDate) : undefined,
+    mode,
+    value: toLocalNoon(value),
+    minimumDate: minimumDate ? toLocalNoon(minimumDate) : undefined,
+    maximumDate: maximumDate ? toLocalNoon(maximumDate) : undefined,
   };
+}
+
+/** Converts the native picker's result to `YYYY-MM-DD` or `HH:mm`. */
+export function toWallClockValue(mode, pickerDate) {
+  return mode === 'time' ? pickerDate.toISOString().slice(11, 16) : lightFormat(pickerDate, 'yyyy-MM-dd');
 }
