@@ -1,0 +1,92 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import { Button } from './Button';
+import { FadeIn } from './FadeIn';
+import { Overlay } from './Overlay';
+import { Row } from './Row';
+import { SaveNotice } from './SaveNotice';
+import { Text } from './Text';
+
+/**
+ * Asks before an action. `children` go below the message.
+ *
+ * @param {object} props
+ * @param {boolean} props.visible
+ * @param {string} props.title
+ * @param {string} [props.message]
+ * @param {string} props.confirmLabel
+ * @param {string} [props.cancelLabel]
+ * @param {() => void} props.onConfirm
+ * @param {() => void} props.onDismiss
+ * @param {boolean} [props.destructive]
+ * @param {boolean} [props.confirmDisabled]
+ * @param {boolean} [props.isSaving]
+ * @param {Error | null} [props.error] The failed action. The confirm button retries it.
+ */
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onDismiss,
+  destructive,
+  confirmDisabled,
+  isSaving,
+  error,
+  children,
+}) {
+  const { colors } = useTheme();
+  if (!visible) {
+    return null;
+  }
+
+  return (
+    <Overlay label={title} onDismiss={onDismiss} style={styles.overlay}>
+      <FadeIn style={[styles.dialog, { backgroundColor: colors.surface }]}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text role="heading" aria-level={2} variant="screenTitle">
+            {title}
+          </Text>
+          {message ? <Text tone="secondary">{message}</Text> : null}
+          {children}
+          <SaveNotice error={error} />
+          <Row wrap style={styles.actions}>
+            <Button variant="text" label={cancelLabel} onPress={onDismiss} />
+            <Button
+              label={confirmLabel}
+              tone={destructive ? 'danger' : 'primary'}
+              loading={isSaving}
+              disabled={confirmDisabled}
+              onPress={onConfirm}
+            />
+          </Row>
+        </ScrollView>
+      </FadeIn>
+    </Overlay>
+  );
+}
+
+/** Asks before unsaved input is thrown away. Takes `visible`, `onConfirm` and `onDismiss`. */
+export function DiscardDialog(dialogProps) {
+  return (
+    <ConfirmDialog
+      destructive
+      title="Discard changes?"
+      message="What you’ve entered hasn’t been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      {...dialogProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxxl },
+  dialog: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 400, borderRadius: RADIUS.sheet },
+  content: { gap: SPACING.md, padding: SPACING.xl },
+  actions: { justifyContent: 'flex-end', marginTop: SPACING.sm },
+});

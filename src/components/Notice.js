@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const DEFAULT_ICONS = {
+  info: 'information-outline',
+  active: 'progress-clock',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+  neutral: 'information-outline',
+};
+
+/**
+ * A tinted banner. `children` go below the text.
+ *
+ * @param {object} props
+ * @param {import('../constants/theme').Tone} [props.tone]
+ * @param {string} [props.icon]
+ * @param {string} [props.title]
+ * @param {string} [props.message]
+ * @param {object} [props.action] Button props: `{ label, onPress }`.
+ * @param {boolean} [props.announce] Gives it the alert role and has the screen reader speak it.
+ */
+export function Notice({ tone = 'info', icon, title, message, action, announce, style, children }) {
+  const { tones } = useTheme();
+  useAnnouncement(announce && [title, message].filter(Boolean).join('. '));
+
+  return (
+    <View style={[styles.notice, { backgroundColor: tones[tone].fill }, style]}>
+      <Row wrap style={styles.content}>
+        <Row gap="md" style={styles.summary}>
+          <Icon name={icon ?? DEFAULT_ICONS[tone]} size={22} tone={tone} />
+          <View accessible role={announce ? 'alert' : undefined} style={styles.text}>
+            {title ? (
+              <Text variant="bodyStrong" tone={tone}>
+                {title}
+              </Text>
+            ) : null}
+            {message ? <Text tone={tone}>{message}</Text> : null}
+          </View>
+        </Row>
+        {action && <Button variant="text" tone={tone} style={styles.action} {...action} />}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.card },
+  content: { justifyContent: 'flex-end' },
+  // The action moves to its own line when the text would be narrower than flexBasis.
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  text: { flex: 1 },
+  action: { marginVertical: -SPACING.xs },
+});

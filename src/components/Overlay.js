@@ -1,0 +1,78 @@
+import { createContext, useContext, useEffect, useId, useState } from 'react';
+import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Portal, useTheme } from 'react-native-paper';
+
+import { FadeIn } from './FadeIn';
+
+const OverlayContext = createContext(null);
+
+/**
+ * Renders open sheets and dialogs above `children`, which it hides from screen readers meanwhile.
+ * Overlay content sees only the contexts that are provided above this host.
+ */
+export function OverlayHost({ children }) {
+  const [openIds, setOpenIds] = useState([]);
+
+  return (
+    <OverlayContext.Provider value={{ openIds, setOpenIds }}>
+      <Portal.Host>
+        <View aria-hidden={openIds.length > 0} collapsable={false} style={styles.fill}>
+          {children}
+        </View>
+      </Portal.Host>
+    </OverlayContext.Provider>
+  );
+}
+
+/**
+ * The modal layer of Sheet and ConfirmDialog. It is a portal because iOS cannot present a native
+ * modal, such as a picker or the share sheet, while a sibling React Native Modal is open or closing.
+ */
+export function Overlay({ label, onDismiss, style, children }) {
+  const { colors } = useTheme();
+  const { openIds, setOpenIds } = useContext(OverlayContext);
+  const id = useId();
+  const isCovered = openIds.slice(0, -1).includes(id);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOpenIds((ids) => [...ids, id]);
+    return () => setOpenIds((ids) => ids.filter((openId) => openId !== id));
+  }, [id, setOpenIds]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (!isCovered) {
+        onDismiss();
+      }
+      return !isCovered;
+    });
+    return () => subscription.remove();
+  }, [isCovered, onDismiss]);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal={!isCovered}
+        aria-label={label}
+        aria-hidden={isCovered}
+        onAccessibilityEscape={onDismiss}
+        style={styles.layer}
+      >
+        <FadeIn distance={0} style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.fill} />
+        </FadeIn>
+        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+          <View style={[styles.content, style]}>{children}</View>
+        </KeyboardAvoidingView>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  layer: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Follows the system's reduced-motion setting. Components read it as `theme.animation.scale === 0`. */
+export function useReducedMotion() {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    return () => subscription.remove();
+  }, []);
+
+  return isMotionReduced;
+}
