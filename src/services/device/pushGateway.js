@@ -44,7 +44,7 @@ export function createPushGateway({ storage, createId }) {
       if (!permission.granted) {
         return null;
       }
-      const storageKey = `installationToken:${userId}`;
+      const storageKey = `installationToken/${userId}`;
       const token = (await storage.getItem(storageKey)) ?? createId();
       await storage.setItem(storageKey, token);
       return token;

@@ -1,7 +1,5 @@
 import { io } from 'socket.io-client';
 
-const MAX_RECONNECTION_DELAY_MS = 30_000;
-
 /**
  * Opens the live-update connection, which reconnects by itself after a network failure.
  * @param {{ apiUrl: string, token: string }} options
@@ -9,9 +7,5 @@ const MAX_RECONNECTION_DELAY_MS = 30_000;
  */
 export function createSocket({ apiUrl, token }) {
   // Long polling would need sticky sessions at the reverse proxy.
-  return io(apiUrl, {
-    transports: ['websocket'],
-    auth: { token },
-    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
-  });
+  return io(apiUrl, { transports: ['websocket'], auth: { token } });
 }

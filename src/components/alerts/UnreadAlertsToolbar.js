@@ -1,0 +1,34 @@
+import { useMarkAlertsRead } from '../../hooks/useAlerts';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { Button, Row, Text, useSnackbar } from '..';
+
+export function UnreadAlertsToolbar({ unreadCount }) {
+  const mutation = useMarkAlertsRead();
+  const isOnline = useIsOnline();
+  const showSnackbar = useSnackbar();
+
+  function markAllRead() {
+    mutation.mutate(
+      {},
+      {
+        onSuccess: () => showSnackbar('All alerts marked as read'),
+        onError: (error) => showSnackbar(getErrorMessage(error), { label: 'Retry', onPress: markAllRead }),
+      },
+    );
+  }
+
+  return (
+    <Row spread wrap>
+      <Text tone="secondary">{unreadCount > 0 ? `${unreadCount} unread` : 'You’re all caught up'}</Text>
+      <Button
+        variant="text"
+        icon="check-all"
+        label="Mark all read"
+        loading={mutation.isPending}
+        disabled={unreadCount === 0 || !isOnline}
+        onPress={markAllRead}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useServices } from '../contexts/ServicesContext';
+import { listAlerts, markAlertsRead } from '../services/api/alerts';
+
+const ALERTS_KEY = ['alerts'];
+
+const selectUnreadCount = ({ pages }) => pages[0].unreadCount;
+const selectNewestAlerts = ({ pages }) => pages[0].items;
+const selectAllAlerts = ({ pages }) => pages.flatMap(({ items }) => items);
+const keepFirstPage = (data) =>
+  data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+
+function useAlertsQuery(select) {
+  const { httpClient } = useServices();
+  return useInfiniteQuery({
+    queryKey: ALERTS_KEY,
+    queryFn: ({ pageParam }) => listAlerts(httpClient, { cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select,
+    meta: { persist: true },
+  });
+}
+
+/** The paged feed. Its `data` is every loaded alert, newest first. */
+export function useAlertFeed() {
+  const queryClient = useQueryClient();
+
+  // The badge keeps this query active, and each refetch requests every loaded page again.
+  useEffect(() => {
+    return () => {
+      const updatedAt = queryClient.getQueryState(ALERTS_KEY)?.dataUpdatedAt;
+      queryClient.setQueryData(ALERTS_KEY, keepFirstPage, { updatedAt });
+    };
+  }, [queryClient]);
+
+  return useAlertsQuery(selectAllAlerts);
+}
+
+/** Returns the feed's first page, or undefined until it has loaded. */
+export function useNewestAlerts() {
+  return useAlertsQuery(selectNewestAlerts).data;
+}
+
+export function useUnreadAlertCount() {
+  return useAlertsQuery(selectUnreadCount).data ?? 0;
+}
+
+/** `mutate({ ids })` marks those alerts as read, and `mutate({})` marks all. */
+export function useMarkAlertsRead() {
+  const { httpClient } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => markAlertsRead(httpClient, body),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ALERTS_KEY }),
+  });
+}
