@@ -1,0 +1,15 @@
+export const CASE_NOTE_CATEGORY_DISPLAY = {
+  interaction: { label: 'Interaction', icon: 'message-text-outline', tone: 'active' },
+  milestone: { label: 'Milestone', icon: 'star-outline', tone: 'success' },
+  health: { label: 'Health', icon: 'heart-pulse', tone: 'info' },
+  other: { label: 'Other', icon: 'note-text-outline', tone: 'neutral' },
+};
+
+export const CASE_NOTE_CATEGORY_OPTIONS = Object.entries(CASE_NOTE_CATEGORY_DISPLAY).map(
+  ([value, display]) => ({ value, ...display }),
+);
+
+export const CASE_NOTE_SEND_STATUS_DISPLAY = {
+  waiting: { label: 'Waiting to send', icon: 'cloud-upload-outline', tone: 'warning' },
+  rejected: { label: 'Not sent', icon: 'alert-circle-outline', tone: 'danger' },
+};

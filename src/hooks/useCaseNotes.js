@@ -1,0 +1,116 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { useServices } from '../contexts/ServicesContext';
+import {
+  deleteCaseNote,
+  getCaseNote,
+  listCaseNotes,
+  listRecentCaseNotes,
+  updateCaseNote,
+} from '../services/api/caseNotes';
+import { mergePendingNotes } from '../utils/caseNotes';
+import { matchesSearch } from '../utils/text';
+import { usePendingCaseNotes } from './useQueue';
+import { useSession } from './useSession';
+
+const caseNoteKeys = {
+  lists: ['caseNotes', 'list'],
+  getRecent: (participantId) => ['caseNotes', 'list', 'recent', participantId],
+  getPages: (params) => ['caseNotes', 'list', 'pages', params],
+  getDetail: (caseNoteId) => ['caseNotes', 'detail', caseNoteId],
+};
+
+function flattenPages(data) {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+export function getRecentCaseNotesQueryOptions(httpClient, participantId) {
+  return {
+    queryKey: caseNoteKeys.getRecent(participantId),
+    queryFn: () => listRecentCaseNotes(httpClient, participantId),
+    meta: { persist: true },
+  };
+}
+
+/** Returns a participant's latest notes, which are kept for offline use, with the user's queued ones. */
+export function useRecentCaseNotes(participantId) {
+  const { httpClient } = useServices();
+  const { user } = useSession();
+  const query = useQuery(getRecentCaseNotesQueryOptions(httpClient, participantId));
+  const pendingNotes = usePendingCaseNotes(participantId);
+  return { query, caseNotes: mergePendingNotes(query.data ?? [], pendingNotes, user) };
+}
+
+/** Reports whether the user has a recent or queued note for `shift`. */
+export function useHasCaseNote(shift) {
+  const { user } = useSession();
+  const { caseNotes } = useRecentCaseNotes(shift.participantId);
+  return caseNotes.some(({ shiftId, authorId }) => shiftId === shift.id && authorId === user.id);
+}
+
+/** Returns the loaded pages of notes that match the filters, with the user's matching queued ones. */
+export function usePagedCaseNotes({ participantId, category, search }) {
+  const { httpClient } = useServices();
+  const { user } = useSession();
+  const params = { participantId, category, search };
+  const query = useInfiniteQuery({
+    queryKey: caseNoteKeys.getPages(params),
+    queryFn: ({ pageParam }) => listCaseNotes(httpClient, { ...params, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+  const pendingNotes = usePendingCaseNotes(participantId).filter(
+    (note) => (!category || note.category === category) && matchesSearch(note.body, search),
+  );
+  return { query, caseNotes: mergePendingNotes(flattenPages(query.data), pendingNotes, user) };
+}
+
+/** Starts from the note in a cached list, so that it opens offline. */
+export function useCaseNote({ participantId, caseNoteId }) {
+  const { httpClient } = useServices();
+  const queryClient = useQueryClient();
+
+  function findListedNote() {
+    const recentNotes = queryClient.getQueryData(caseNoteKeys.getRecent(participantId)) ?? [];
+    return queryClient
+      .getQueriesData({ queryKey: caseNoteKeys.getPages({ participantId }), type: 'active' })
+      .flatMap(([, data]) => flattenPages(data))
+      .concat(recentNotes)
+      .find(({ id }) => id === caseNoteId);
+  }
+
+  return useQuery({
+    queryKey: caseNoteKeys.getDetail(caseNoteId),
+    queryFn: () => getCaseNote(httpClient, caseNoteId),
+    initialData: findListedNote,
+    refetchOnMount: 'always',
+  });
+}
+
+export function useUpdateCaseNote(caseNoteId) {
+  const { httpClient } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (values) => updateCaseNote(httpClient, caseNoteId, values),
+    onSuccess(caseNote) {
+      queryClient.setQueryData(caseNoteKeys.getDetail(caseNoteId), caseNote);
+      return queryClient.invalidateQueries({ queryKey: caseNoteKeys.lists });
+    },
+  });
+}
+
+export function useDeleteCaseNote(caseNoteId) {
+  const { httpClient } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteCaseNote(httpClient, caseNoteId),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: caseNoteKeys.lists }),
+  });
+}

@@ -1,0 +1,17 @@
+import { toEpochMs } from './dateTime';
+
+/** Adds `author`'s queued notes that `fetchedNotes` lacks, and sorts the result newest first. */
+export function mergePendingNotes(fetchedNotes, pendingNotes, author) {
+  const fetchedIds = new Set(fetchedNotes.map(({ id }) => id));
+  return pendingNotes
+    .filter(({ id }) => !fetchedIds.has(id))
+    .map((note) => ({ ...note, authorId: author.id, authorName: author.name }))
+    .concat(fetchedNotes)
+    .sort((first, second) => toEpochMs(second.createdAt) - toEpochMs(first.createdAt));
+}
+
+/** A queued note has no `editableUntil`, so it is read-only until the server has it. */
+export function canEditCaseNote(caseNote, userId, now) {
+  const { authorId, editableUntil } = caseNote;
+  return authorId === userId && Boolean(editableUntil) && toEpochMs(now) < toEpochMs(editableUntil);
+}
