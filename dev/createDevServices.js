@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createPhoneServices } from '../src/services/createPhoneServices';
+import { addFaultSwitches } from './devMenu/faultSwitches';
 import { createBrowserStandIns } from './standIns/browser/createBrowserStandIns';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { createFakePushGateway } from './standIns/fakes/fakePushGateway';
@@ -8,7 +9,7 @@ import { createFakePushGateway } from './standIns/fakes/fakePushGateway';
 /** Returns the real services, with stand-ins for Crashlytics, PushGateway and whatever a browser lacks. */
 export function createDevServices({ apiUrl }) {
   const services = {
-    ...createPhoneServices({ apiUrl }),
+    ...addFaultSwitches(createPhoneServices({ apiUrl })),
     crashReporter: consoleCrashReporter,
     pushGateway: createFakePushGateway(),
   };
