@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { HelperText, TextInput } from 'react-native-paper';
 import { z } from 'zod';
 
-import { PickerSheet } from '../../src/services/device/dateTimePicker/PickerSheet';
+import { PickerModal } from '../../src/services/device/dateTimePicker/PickerModal';
 
 const INPUT_LABELS = { date: 'Date (YYYY-MM-DD)', time: 'Time (HH:MM)' };
 
@@ -41,7 +41,7 @@ export function TextPickerDialog({ mode, title, value, minimumDate, maximumDate,
   }
 
   return (
-    <PickerSheet title={title} onConfirm={confirmText} onDismiss={onDismiss}>
+    <PickerModal title={title} onConfirm={confirmText} onDismiss={onDismiss}>
       <View style={styles.field}>
         <TextInput
           autoFocus
@@ -60,7 +60,7 @@ export function TextPickerDialog({ mode, title, value, minimumDate, maximumDate,
           </HelperText>
         )}
       </View>
-    </PickerSheet>
+    </PickerModal>
   );
 }
 

@@ -33,12 +33,13 @@ export function usePushRegistration() {
 export function useNewAlertNotifications() {
   const { pushGateway, crashReporter } = useServices();
   const alerts = useNewestAlerts();
+  const isGranted = useNotificationPermissionStatus() === 'granted';
   const previousAlertsRef = useRef(undefined);
 
   useEffect(() => {
     const previousAlerts = previousAlertsRef.current;
     previousAlertsRef.current = alerts;
-    if (!previousAlerts || !alerts) {
+    if (!isGranted || !previousAlerts || !alerts) {
       return;
     }
     const previousIds = new Set(previousAlerts.map(({ id }) => id));
@@ -48,7 +49,7 @@ export function useNewAlertNotifications() {
         .send(alert.userId, alert)
         .catch((error) => crashReporter.recordError(error, 'sendNotification'));
     }
-  }, [alerts, pushGateway, crashReporter]);
+  }, [alerts, isGranted, pushGateway, crashReporter]);
 }
 
 /** Opens the record of a tapped notification, unless it was for another user of this phone. */

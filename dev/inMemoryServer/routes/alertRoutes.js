@@ -32,4 +32,12 @@ export const alertRoutes = [
       }
     },
   },
+  {
+    method: 'PUT',
+    path: '/me/push-token',
+    status: 204,
+    handle({ user, body }) {
+      user.pushToken = body.pushToken;
+    },
+  },
 ];

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { NOTIFICATION_PURPOSE_BY_ROLE } from '../../constants/labels/alerts';
+import { SPACING } from '../../constants/theme';
 import {
   useNotificationPermissionStatus,
   useNotificationPromptDismissal,
@@ -42,6 +43,6 @@ export function NotificationPermissionCard() {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'flex-start', marginBottom: 4 },
+  summary: { alignItems: 'flex-start', marginBottom: SPACING.xs },
   text: { flex: 1 },
 });

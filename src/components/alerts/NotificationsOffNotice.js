@@ -17,8 +17,6 @@ export function NotificationsOffNotice() {
   if (status === undefined || status === 'granted') {
     return null;
   }
-  // Before Android 13 there is no prompt, so a request leaves the status at `denied`.
-  const needsSettings = status === 'blocked' || permissionRequest.isSuccess;
 
   return (
     <Notice
@@ -26,7 +24,7 @@ export function NotificationsOffNotice() {
       title="Notifications are off"
       message={NOTIFICATION_PURPOSE_BY_ROLE[user.role]}
       action={
-        needsSettings
+        status === 'blocked'
           ? { label: 'Open Settings', onPress: () => links.openSettings() }
           : {
               label: 'Turn on',

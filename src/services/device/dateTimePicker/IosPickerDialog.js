@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { PickerSheet } from './PickerSheet';
+import { PickerModal } from './PickerModal';
 import { toPickerProps, toWallClockValue } from './wallClockValue';
 
 // iOS takes the hour format from the locale. en-GB has 24-hour times and weeks that start on Monday.
@@ -15,7 +15,7 @@ export function IosPickerDialog({ mode, title, value, minimumDate, maximumDate, 
   const [selectedValue, setSelectedValue] = useState(value);
 
   return (
-    <PickerSheet title={title} onConfirm={() => onConfirm(selectedValue)} onDismiss={onDismiss}>
+    <PickerModal title={title} onConfirm={() => onConfirm(selectedValue)} onDismiss={onDismiss}>
       <DateTimePicker
         {...toPickerProps({ mode, value: selectedValue, minimumDate, maximumDate })}
         display={mode === 'date' ? 'inline' : 'spinner'}
@@ -25,7 +25,7 @@ export function IosPickerDialog({ mode, title, value, minimumDate, maximumDate, 
         style={styles.picker}
         onValueChange={(event, pickerDate) => setSelectedValue(toWallClockValue(mode, pickerDate))}
       />
-    </PickerSheet>
+    </PickerModal>
   );
 }
 

@@ -2,8 +2,10 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Button, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RADIUS, SIZE, SPACING } from '../../../constants/theme';
+
 /** A native modal, so that it also opens above another sheet, with Cancel and OK around `title`. */
-export function PickerSheet({ title, onConfirm, onDismiss, children }) {
+export function PickerModal({ title, onConfirm, onDismiss, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -33,8 +35,8 @@ export function PickerSheet({ title, onConfirm, onDismiss, children }) {
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   dismissArea: { flex: 1 },
-  sheet: { borderTopLeftRadius: 16, borderTopRightRadius: 16 },
-  toolbar: { flexDirection: 'row', alignItems: 'center', padding: 8 },
+  sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  toolbar: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
   title: { flex: 1, textAlign: 'center' },
-  button: { minHeight: 48 },
+  button: { minHeight: SIZE.button },
 });
