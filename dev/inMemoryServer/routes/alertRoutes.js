@@ -6,6 +6,10 @@ function listOwnAlerts({ getRecords, user }) {
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 }
 
+function countUnreadAlerts(context) {
+  return listOwnAlerts(context).filter(({ read }) => !read).length;
+}
+
 export const alertRoutes = [
   {
     method: 'GET',
@@ -17,19 +21,19 @@ export const alertRoutes = [
       return {
         items: alerts.slice(startIndex, endIndex),
         nextCursor: endIndex < alerts.length ? String(endIndex) : null,
-        unreadCount: alerts.filter(({ read }) => !read).length,
+        unreadCount: countUnreadAlerts(context),
       };
     },
   },
   {
     method: 'POST',
     path: '/alerts/read',
-    status: 204,
     handle(context) {
       const { ids } = context.body;
       for (const alert of listOwnAlerts(context)) {
         alert.read ||= !ids || ids.includes(alert.id);
       }
+      return { unreadCount: countUnreadAlerts(context) };
     },
   },
   {
