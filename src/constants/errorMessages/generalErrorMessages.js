@@ -4,8 +4,10 @@ export const generalErrorMessages = {
   unexpected_response:
     'Rosella isn’t answering properly. If this Wi-Fi has a sign-in page, open it and try again.',
   invalid_input: 'Some details aren’t right. Check them and try again.',
-  not_authenticated: 'You’ve been signed out. Sign in again to continue.',
+  unauthenticated: 'You’ve been signed out. Sign in again to continue.',
   forbidden: 'Your account isn’t allowed to do that.',
   not_found: 'This is no longer available.',
+  stale_version: 'Someone else changed this while you had it open. Check it and try again.',
+  payload_too_large: 'That’s too large to send.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
 };
