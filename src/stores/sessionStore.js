@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { erasePersistedQueries } from '../services/cache/queryPersister';
@@ -9,9 +10,16 @@ const ACCOUNT_KEY = 'account';
  * Holds `session`: `{ token, tokenReceivedAt, user, organisation }`, or null while signed out.
  * The token is in secure storage. The rest is in plain storage, so a start needs no request.
  */
-export function createSessionStore({ storage, secureStorage, clock }) {
-  function writeAccount({ user, organisation, tokenReceivedAt }) {
-    return storage.setItem(ACCOUNT_KEY, JSON.stringify({ user, organisation, tokenReceivedAt }));
+export function createSessionStore({ storage, secureStorage, files, clock }) {
+  function buildTokenFields(token) {
+    return { token, tokenReceivedAt: clock.getCurrentTime().toISOString() };
+  }
+
+  function writeSession({ token, ...account }) {
+    return Promise.all([
+      secureStorage.setItem(TOKEN_KEY, token),
+      storage.setItem(ACCOUNT_KEY, JSON.stringify(account)),
+    ]);
   }
 
   function eraseSession() {
@@ -19,6 +27,7 @@ export function createSessionStore({ storage, secureStorage, clock }) {
       storage.removeItem(ACCOUNT_KEY),
       secureStorage.removeItem(TOKEN_KEY),
       erasePersistedQueries(storage),
+      files.deleteTemporaryFiles(),
     ]);
   }
 
@@ -40,17 +49,23 @@ export function createSessionStore({ storage, secureStorage, clock }) {
     },
 
     async startSession({ token, user, organisation }) {
-      const session = { token, tokenReceivedAt: clock.getCurrentTime().toISOString(), user, organisation };
-      await secureStorage.setItem(TOKEN_KEY, token);
-      await writeAccount(session);
+      const session = { ...buildTokenFields(token), user, organisation };
+      await writeSession(session);
       set({ session, wasRevoked: false });
     },
 
-    /** Ignores a response that arrives after the session of `user` has ended. */
-    async updateAccount({ user, organisation }) {
-      if (get().session?.user.id === user.id) {
-        set({ session: { ...get().session, user, organisation } });
-        await writeAccount(get().session);
+    /** `token` is optional. A response that arrives after the session of `user` has ended is ignored. */
+    async updateSession({ token, user, organisation }) {
+      const previousSession = get().session;
+      if (previousSession?.user.id !== user.id) {
+        return;
+      }
+      const changes = { ...(token && buildTokenFields(token)), user, organisation };
+      // An unchanged session keeps its identity, so no screen renders again.
+      const session = replaceEqualDeep(previousSession, { ...previousSession, ...changes });
+      if (session !== previousSession) {
+        set({ session });
+        await writeSession(session);
       }
     },
 

@@ -16,7 +16,7 @@ export function createUserHttpClient({ httpClient, sessionStore, connectionStore
   function authoriseRequest(config) {
     const authorization = getAuthorization();
     if (!authorization) {
-      throw new ApiError({ kind: 'refusal', status: 401, code: 'not_authenticated' });
+      throw new ApiError({ kind: 'refusal', status: 401, code: 'unauthenticated' });
     }
     config.headers.Authorization = authorization;
     return config;

@@ -1,11 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 30_000;
-const COORDINATOR_GC_TIME_MS = 30 * 60_000;
+const GC_TIME_MS = 30 * 60_000;
 const MAX_PERSISTED_AGE_MS = 15 * 24 * 60 * 60_000;
 
-/** Creates the cache of server data for one signed-in user. */
-export function createQueryClient({ role }) {
+/** Creates the cache of server data for one user, or for the sign-in screens. */
+export function createQueryClient({ role } = {}) {
   return new QueryClient({
     defaultOptions: {
       // networkMode 'always' attempts every request, because the network service can be wrong.
@@ -13,7 +13,7 @@ export function createQueryClient({ role }) {
         networkMode: 'always',
         staleTime: STALE_TIME_MS,
         // A worker's prefetched offline data has no observer, so it must never be collected.
-        gcTime: role === 'worker' ? Infinity : COORDINATOR_GC_TIME_MS,
+        gcTime: role === 'worker' ? Infinity : GC_TIME_MS,
         refetchOnWindowFocus: 'always',
         refetchOnReconnect: 'always',
         retry: shouldRetryQuery,

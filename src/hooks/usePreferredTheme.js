@@ -1,0 +1,22 @@
+import * as SystemUI from 'expo-system-ui';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+
+import { DARK_THEME, LIGHT_THEME } from '../constants/theme';
+import { useStores } from '../contexts/StoresContext';
+
+/** Returns the theme of the appearance preference, and applies it to the native root view. */
+export function usePreferredTheme() {
+  const appearance = useStore(useStores().preferencesStore, (state) => state.appearance);
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => {
+    // The root view shows during transitions and behind the keyboard.
+    SystemUI.setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return theme;
+}

@@ -1,0 +1,87 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { Badge } from '../components/Badge';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { RADIUS, SIZE, SPACING } from '../constants/theme';
+
+// iOS has no tab trait, so VoiceOver would read the tab role as plain text.
+export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
+
+/** The bottom tab bar. `tabs` holds the `tab` definition of each route in `state`, in the same order. */
+export function TabBar({ tabs, state, navigation, insets }) {
+  const { colors } = useTheme();
+  const barStyle = {
+    backgroundColor: colors.surface,
+    borderTopColor: colors.outlineVariant,
+    paddingBottom: insets.bottom,
+  };
+
+  function openTab(route, isSelected) {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) {
+      navigation.navigate(route.name);
+    }
+  }
+
+  return (
+    <View role="tablist" aria-label="Main" style={[styles.bar, barStyle]}>
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          tab={tabs[index]}
+          isSelected={index === state.index}
+          onPress={() => openTab(route, index === state.index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function TabButton({ tab: { label, icon, focusedIcon, useBadgeCount = () => 0 }, isSelected, onPress }) {
+  const badgeCount = useBadgeCount();
+  const tone = isSelected ? 'primary' : 'secondary';
+
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={isSelected}
+      aria-label={badgeCount ? `${label}, ${badgeCount} to check` : label}
+      // Five scaled labels do not fit. As in a system tab bar, a long press magnifies one on iOS.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View>
+        <Icon name={isSelected ? focusedIcon : icon} size={24} tone={tone} />
+        <Badge count={badgeCount} style={styles.badge} />
+      </View>
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        tone={tone}
+        centered
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minHeight: SIZE.touchTarget,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+  },
+  // Equal minimum widths space the tabs evenly, yet let the longest label fit on a 320 dp screen.
+  label: { minWidth: 60 },
+  badge: { position: 'absolute', top: -SPACING.xs, right: -SPACING.md },
+});
