@@ -62,9 +62,11 @@ module.exports = defineConfig([
     ['src/utils/**', 'src/constants/**'],
     [...VIEW_LAYERS, 'stores', 'services(?!/api/generated)'],
   ),
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['**/__tests__/**', 'jest/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['**/*.config.js', 'scripts/**', 'e2e/**', 'jest/**'],
+    files: ['**/*.config.js', 'scripts/**', 'plugins/**', 'e2e/**', 'jest/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

@@ -4,7 +4,7 @@ function buildPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['src', 'dev', 'jest'],
+    modulePathIgnorePatterns: ['<rootDir>/(dist|server)/'],
     testMatch: ['**/__tests__/**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['./jest/setup.js'],

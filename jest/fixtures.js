@@ -1,7 +1,7 @@
 import * as dateTime from '../src/utils/dateTime';
 
 export const ORGANISATION = {
-  id: '00000000-0000-4000-8000-000000000001',
+  id: '10000000-0000-4000-8000-000000000001',
   name: 'Banksia Support',
   timeZone: 'Australia/Sydney',
   state: 'NSW',
@@ -9,18 +9,25 @@ export const ORGANISATION = {
 };
 
 export const WORKER = {
-  id: '00000000-0000-4000-8000-000000000002',
+  id: '10000000-0000-4000-8000-000000000002',
+  authId: 'auth-worker',
   orgId: ORGANISATION.id,
   role: 'worker',
   name: 'Mia Rossi',
   email: 'mia@example.org',
   phone: null,
   active: true,
+  status: 'active',
+  invitedAt: null,
+  activationRequestedAt: null,
+  payrollId: null,
+  screeningExpiryDate: null,
 };
 
 export const COORDINATOR = {
   ...WORKER,
-  id: '00000000-0000-4000-8000-000000000003',
+  id: '10000000-0000-4000-8000-000000000003',
+  authId: 'auth-coordinator',
   role: 'coordinator',
   name: 'Hannah Brooks',
   email: 'hannah@example.org',

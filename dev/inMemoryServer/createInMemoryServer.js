@@ -47,7 +47,7 @@ export function createInMemoryServer({ clock, records }) {
     }
     const user = getRecords('users').find(({ id, active }) => active && buildToken(id) === token);
     if (!user && !route.isPublic) {
-      throw new Refusal({ status: 401, code: 'not_authenticated' });
+      throw new Refusal({ status: 401, code: 'unauthenticated' });
     }
     const organisation = getRecords('organisations').find(({ id }) => id === user?.orgId);
     const now = clock.getCurrentTime();

@@ -1,0 +1,177 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildShift } from '../../jest/builders/shifts';
+import { WORKER } from '../../jest/fixtures';
+import {
+  flushUpdates,
+  getTab,
+  openTab,
+  pressButton,
+  renderCoordinatorApp,
+  renderWorkerApp,
+} from '../../jest/renderApp';
+
+function listRequestPaths({ server }) {
+  return server.requests.map(({ path }) => path);
+}
+
+function updateWorker({ server }, fields) {
+  Object.assign(
+    server.getRecords('users').find(({ id }) => id === WORKER.id),
+    fields,
+  );
+}
+
+async function listCachedQueryKeys({ services }) {
+  const keys = await services.storage.getAllKeys();
+  return keys.filter((key) => key.startsWith('queries/'));
+}
+
+function chooseOption(name) {
+  return flushUpdates(() => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
+async function signOut() {
+  await openTab('More');
+  await pressButton('Sign out');
+  const dialog = within(screen.getByLabelText('Sign out?'));
+  await flushUpdates(() => fireEvent.press(dialog.getByRole('button', { name: 'Sign out' })));
+}
+
+describe('Session', () => {
+  test('survives a cold start with no network', async () => {
+    const app = await renderWorkerApp();
+    await app.setOffline(true);
+
+    await app.restart();
+
+    expect(getTab('Home')).toBeSelected();
+  });
+
+  test('is not restored from a token that outlived a reinstall', async () => {
+    await renderWorkerApp({ arrange: ({ services }) => services.storage.removeItem('account') });
+
+    expect(screen.getByText('Welcome to Rosella')).toBeOnTheScreen();
+  });
+
+  test('starts signed out when secure storage cannot be read', async () => {
+    await renderWorkerApp({
+      arrange: ({ services }) =>
+        jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(new Error('Keystore failure')),
+    });
+
+    expect(screen.getByText('Welcome to Rosella')).toBeOnTheScreen();
+  });
+
+  test('keeps a token that is under a day old', async () => {
+    const app = await renderWorkerApp({ now: '2027-03-08 08:00' });
+
+    await app.setTime('2027-03-09 07:59');
+
+    expect(listRequestPaths(app)).not.toContain('/auth/refresh');
+  });
+
+  test('renews a token that is over a day old', async () => {
+    const app = await renderWorkerApp({ now: '2027-03-08 08:00' });
+
+    await app.setTime('2027-03-09 08:01');
+
+    expect(listRequestPaths(app)).toContain('/auth/refresh');
+  });
+
+  test('shows the coordinator tabs after a change of role', async () => {
+    const app = await renderWorkerApp();
+    updateWorker(app, { role: 'coordinator' });
+
+    await app.setTime('2027-03-08 08:05');
+
+    expect(getTab('Roster')).toBeSelected();
+  });
+
+  test('ends with an explanation when the user is deactivated', async () => {
+    const app = await renderWorkerApp();
+    updateWorker(app, { active: false });
+
+    await app.setTime('2027-03-08 08:05');
+
+    expect(screen.getByText('You’ve been signed out')).toBeOnTheScreen();
+  });
+
+  test('erases cached data when the user is deactivated', async () => {
+    const app = await renderWorkerApp({ shifts: [buildShift()] });
+    expect(await listCachedQueryKeys(app)).not.toEqual([]);
+    updateWorker(app, { active: false });
+
+    await app.setTime('2027-03-08 08:05');
+
+    expect(await listCachedQueryKeys(app)).toEqual([]);
+  });
+});
+
+describe('Sign out', () => {
+  test('ends the session on the server', async () => {
+    const app = await renderWorkerApp();
+
+    await signOut();
+
+    expect(listRequestPaths(app)).toContain('/auth/sign-out');
+  });
+
+  test('removes the token even when offline', async () => {
+    const app = await renderWorkerApp();
+    await app.setOffline(true);
+
+    await signOut();
+
+    expect(await app.services.secureStorage.getItem('sessionToken')).toBeNull();
+  });
+
+  test('names the items that are unsent', async () => {
+    const app = await renderWorkerApp({
+      now: '2027-03-08 08:55',
+      shifts: [buildShift({ start: '2027-03-08 09:00' })],
+    });
+    await app.setOffline(true);
+    await pressButton('Clock in');
+    await openTab('More');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('Not sent yet: 1 clock-in')).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  test('keeps the chosen appearance after a restart', async () => {
+    const app = await renderWorkerApp({ route: { name: 'More' } });
+    await chooseOption('Dark');
+
+    await app.restart();
+    await openTab('More');
+
+    expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  });
+
+  test('shows a saved time zone', async () => {
+    await renderCoordinatorApp({ route: { name: 'Settings' } });
+    await pressButton('Organisation');
+    await pressButton('Time zone, Sydney');
+    await chooseOption('Perth');
+
+    await pressButton('Save organisation');
+
+    expect(screen.getByText('Perth time')).toBeOnTheScreen();
+  });
+
+  test('keeps the edited name after a failed save', async () => {
+    const app = await renderCoordinatorApp({ route: { name: 'OrganisationEditor' } });
+    app.server.refuse('PATCH /organisation', { status: 503, code: 'service_unavailable' });
+    fireEvent.changeText(screen.getByLabelText('Organisation name'), 'Wattle Care');
+    await pressButton('Save organisation');
+    app.server.stopRefusing();
+
+    await pressButton('Retry');
+
+    expect(app.server.getRecords('organisations')[0].name).toBe('Wattle Care');
+  });
+});
