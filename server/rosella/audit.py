@@ -1,0 +1,44 @@
+"""Writes the append-only audit trail."""
+
+from collections.abc import Mapping
+from datetime import datetime
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_jsonable_python
+
+from rosella.database import db
+from rosella.models.audit_event import AuditEvent
+from rosella.models.base import OrganisationRecord
+from rosella.models.user import User
+
+# Maps an attribute name to {"from": previous value, "to": new value}.
+Changes = dict[str, dict[str, Any]]
+
+
+def assign_values(record: object, values: Mapping[str, Any]) -> Changes:
+    """Set the attributes in `values` on `record`, and return those that changed."""
+    changes: Changes = {}
+    for name, value in values.items():
+        previous_value = getattr(record, name)
+        if value != previous_value:
+            changes[name] = {"from": previous_value, "to": value}
+            setattr(record, name, value)
+    return changes
+
+
+def record_audit_event(
+    record: OrganisationRecord, action: str, changes: Changes, *, actor: User | None, now: datetime
+) -> None:
+    """`actor` is None for the periodic task. The keys of `changes` are stored in camelCase."""
+    db.session.add(
+        AuditEvent(
+            org_id=record.org_id,
+            actor_id=actor.id if actor else None,
+            created_at=now,
+            record_type=record.__tablename__,
+            record_id=record.id,
+            action=action,
+            changes={to_camel(name): to_jsonable_python(change) for name, change in changes.items()},
+        )
+    )

@@ -1,0 +1,64 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from rosella.models.base import OrganisationRecord
+from rosella.models.shift import Shift
+from rosella.models.user import User
+
+
+class UnavailabilityReason(StrEnum):
+    ILLNESS = auto()
+    EMERGENCY = auto()
+    OTHER = auto()
+
+
+class OfferStatus(StrEnum):
+    PENDING = auto()
+    ACCEPTED = auto()
+    DECLINED = auto()
+    EXPIRED = auto()
+
+
+class Unavailability(OrganisationRecord):
+    __tablename__ = "unavailabilities"
+
+    shift_id: Mapped[str] = mapped_column(ForeignKey("shifts.id"), index=True)
+    worker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    reason: Mapped[UnavailabilityReason]
+    note: Mapped[str]
+    created_at: Mapped[datetime]
+
+    shift: Mapped[Shift] = relationship()
+    worker: Mapped[User] = relationship()
+
+
+class CoverOffer(OrganisationRecord):
+    __tablename__ = "cover_offers"
+    __table_args__ = (Index(None, "worker_id", "sent_at"), Index(None, "status", "shift_id"))
+
+    shift_id: Mapped[str] = mapped_column(ForeignKey("shifts.id"), index=True)
+    worker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    status: Mapped[OfferStatus]
+    sent_at: Mapped[datetime]
+    responded_at: Mapped[datetime | None]
+
+    shift: Mapped[Shift] = relationship()
+    worker: Mapped[User] = relationship()
+
+
+class TimeOff(OrganisationRecord):
+    """Inclusive local dates on which a worker is not available."""
+
+    __tablename__ = "time_off"
+    __table_args__ = (Index(None, "worker_id", "to_date"),)
+
+    worker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    from_date: Mapped[date]
+    to_date: Mapped[date]
+    note: Mapped[str]
+    created_at: Mapped[datetime]
+
+    worker: Mapped[User] = relationship()
