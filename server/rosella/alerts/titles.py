@@ -1,0 +1,25 @@
+from rosella.models.alert import AlertKind
+
+TITLE_BY_KIND = {
+    AlertKind.SHIFT_ASSIGNED: "New shift",
+    AlertKind.SHIFT_CHANGED: "Shift changed",
+    AlertKind.SHIFT_UNCOVERED: "Shift has no worker",
+    AlertKind.SHIFT_MISSED: "Missed shift",
+    AlertKind.SERIES_ENDING: "Repeating shift ends soon",
+    AlertKind.COVER_NEEDED: "Cover needed",
+    AlertKind.COVER_OFFER: "Cover offer",
+    AlertKind.COVER_FILLED: "Shift covered",
+    AlertKind.COVER_DECLINED: "Everyone declined",
+    AlertKind.LATE_CLOCK_IN: "Late clock-in",
+    AlertKind.CLOCK_OUT_OVERDUE: "Still clocked in",
+    AlertKind.CLOCK_EVENT_REVIEW: "Clock time to review",
+    AlertKind.TIMESHEET_CORRECTED: "Hours corrected",
+    AlertKind.CORRECTION_REQUESTED: "Correction requested",
+    AlertKind.CORRECTION_DECLINED: "Correction declined",
+    AlertKind.INCIDENT_SUBMITTED: "Incident reported",
+    AlertKind.INCIDENT_STATUS_CHANGED: "Incident updated",
+    AlertKind.INCIDENT_DEADLINE: "NDIS Commission deadline",
+    AlertKind.ACTIVATION_REQUESTED: "Waiting to be activated",
+    AlertKind.SCREENING_EXPIRING: "Worker screening expires",
+    AlertKind.TIME_OFF_RECORDED: "Time off",
+}

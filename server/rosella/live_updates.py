@@ -1,0 +1,47 @@
+"""Tells open apps that a record changed. They refetch it over HTTP, where permissions apply."""
+
+from collections.abc import Iterable
+from typing import Literal
+
+from flask import current_app
+from sqlalchemy import select
+
+from rosella.database import db, run_after_commit
+from rosella.models.user import Role, User
+
+ChangeType = Literal[
+    "alert",
+    "shift",
+    "offer",
+    "incident",
+    "timesheet",
+    "case_note",
+    "user",
+    "participant",
+    "time_off",
+    "organisation",
+]
+
+
+def get_user_room(user_id: str) -> str:
+    return f"user:{user_id}"
+
+
+def list_coordinator_ids(org_id: str) -> list[str]:
+    statement = select(User.id).where(User.org_id == org_id, User.role == Role.COORDINATOR, User.active)
+    return list(db.session.scalars(statement))
+
+
+def emit_change(change_type: ChangeType, record_id: str, user_ids: Iterable[str]) -> None:
+    rooms = [get_user_room(user_id) for user_id in user_ids]
+    # Socket.IO treats an empty `to` as a broadcast to every socket.
+    if rooms:
+        current_app.extensions["socketio"].emit("change", {"type": change_type, "id": record_id}, to=rooms)
+
+
+def publish_change(
+    change_type: ChangeType, record_id: str, *, org_id: str, worker_ids: Iterable[str | None] = ()
+) -> None:
+    """After the commit, notify the organisation's coordinators and the given workers."""
+    user_ids = {*list_coordinator_ids(org_id), *filter(None, worker_ids)}
+    run_after_commit(lambda: emit_change(change_type, record_id, user_ids))

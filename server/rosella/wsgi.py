@@ -1,0 +1,9 @@
+"""Production entry point of the HTTP server, the Celery processes and the `flask` command."""
+
+from rosella.app import create_app
+from rosella.request_logging import configure_json_logging
+from rosella.settings import load_settings
+
+configure_json_logging()
+app = create_app(load_settings())
+celery = app.extensions["celery"]
