@@ -1,0 +1,1 @@
+"""Development entry point, demo data and test logins. The production wheel excludes this package."""
