@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { createHttpClient } from './api/httpClient';
+import { appearance } from './device/appearance';
 import { dateTimePicker } from './device/dateTimePicker';
 import { documentPicker } from './device/documentPicker';
 import { files } from './device/files';
@@ -34,5 +35,6 @@ export function createPhoneServices({ apiUrl }) {
     documentPicker,
     links,
     haptics,
+    appearance,
   };
 }

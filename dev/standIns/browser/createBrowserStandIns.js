@@ -1,4 +1,5 @@
 import { links } from '../../../src/services/device/links';
+import { createFakeAppearance } from '../fakes/fakeAppearance';
 import { createFakeHaptics } from '../fakes/fakeHaptics';
 import { createFakeReminders } from '../fakes/fakeReminders';
 import { TextPickerDialog } from '../TextPickerDialog';
@@ -15,6 +16,7 @@ export function createBrowserStandIns() {
     documentPicker: browserDocumentPicker,
     dateTimePicker: { PickerDialog: TextPickerDialog },
     haptics: createFakeHaptics(),
+    appearance: createFakeAppearance(),
     reminders: createFakeReminders(),
     links: {
       ...links,

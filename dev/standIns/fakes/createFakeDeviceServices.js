@@ -1,4 +1,5 @@
 import { TextPickerDialog } from '../TextPickerDialog';
+import { createFakeAppearance } from './fakeAppearance';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeHaptics } from './fakeHaptics';
 import { createFakeLinks } from './fakeLinks';
@@ -44,6 +45,7 @@ export function createFakeDeviceServices() {
     documentPicker: createFakeDocumentPicker(),
     links: createFakeLinks(),
     haptics: createFakeHaptics(),
+    appearance: createFakeAppearance(),
     pushGateway: createFakePushGateway(),
     reminders: createFakeReminders(),
     crashReporter: createFakeCrashReporter(),
