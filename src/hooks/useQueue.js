@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -19,6 +20,11 @@ export function useUnsentCount() {
 
 export function useEnqueueCaseNote() {
   return useQueue((state) => state.enqueueCaseNote);
+}
+
+/** Returns a mutation that takes the id of a rejected or sent entry. */
+export function useDiscardEntry() {
+  return useMutation({ mutationFn: useQueue((state) => state.discardEntry) });
 }
 
 /**

@@ -8,6 +8,10 @@ import { findEffectiveClockEntry } from './queueEntries';
 export function applyClockEntries(shift, entries) {
   const clockIn = findEffectiveClockEntry(entries, shift.id, 'in');
   const clockOut = findEffectiveClockEntry(entries, shift.id, 'out');
+  if (!clockIn && !clockOut) {
+    return shift;
+  }
+
   const result = {
     ...shift,
     isWaitingToSend: [clockIn, clockOut].some((entry) => entry?.status === 'waiting'),

@@ -1,0 +1,33 @@
+import { Button, Columns } from '..';
+import { useClockRecorder } from '../../hooks/useClockRecorder';
+import { useShiftActions } from '../../hooks/useShiftActions';
+import { getAvailableClockKind } from '../../utils/clockState';
+import { ClockStatus } from '../clock/ClockStatus';
+import { LocationAccessNotice } from '../clock/LocationAccessNotice';
+import { RoundClockButton } from '../clock/RoundClockButton';
+import { FeaturedShiftCard } from './FeaturedShiftCard';
+import { OtherShiftCard } from './OtherShiftCard';
+
+/** The current or next `shift` with the round clock button, then `otherShifts` with their own buttons. */
+export function FeaturedShift({ shift, otherShifts, now }) {
+  const { recordClockEvent, failedKind } = useClockRecorder();
+  const { caseNoteAction, incidentAction } = useShiftActions(shift);
+
+  return (
+    <>
+      <FeaturedShiftCard shift={shift} now={now} />
+      <RoundClockButton shift={shift} now={now} onClock={recordClockEvent} />
+      <ClockStatus shift={shift} failedKind={failedKind} />
+      {shift.status === 'in_progress' && (
+        <Columns>
+          <Button variant="outlined" {...caseNoteAction} />
+          <Button variant="outlined" {...incidentAction} />
+        </Columns>
+      )}
+      {otherShifts.map((otherShift) => (
+        <OtherShiftCard key={otherShift.id} shift={otherShift} now={now} onClock={recordClockEvent} />
+      ))}
+      <LocationAccessNotice canClockIn={getAvailableClockKind(shift, now) === 'in'} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import { Card, IconRow, SectionTitle } from '..';
+import { UPCOMING_DAY_COUNT } from '../../utils/homeShifts';
+import { ShiftRow } from './ShiftRow';
+
+// Memoised so that a tap on the clock button does not render the list again.
+const UpcomingShiftCard = memo(function UpcomingShiftCard({ shift }) {
+  const navigation = useNavigation();
+
+  return (
+    <Card padded={false}>
+      <ShiftRow shift={shift} onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })} />
+    </Card>
+  );
+});
+
+export function UpcomingShifts({ shifts }) {
+  return (
+    <>
+      <SectionTitle title={`Next ${UPCOMING_DAY_COUNT} days`} />
+      {shifts.map((shift) => (
+        <UpcomingShiftCard key={shift.id} shift={shift} />
+      ))}
+      {shifts.length === 0 && (
+        <Card>
+          <IconRow icon="calendar-blank-outline" tone="secondary">
+            No other shifts rostered yet.
+          </IconRow>
+        </Card>
+      )}
+    </>
+  );
+}
