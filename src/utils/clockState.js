@@ -54,6 +54,11 @@ export function getAvailableClockKind(shift, now) {
   return { can_clock_in: 'in', can_clock_out: 'out' }[getClockState(shift, now)] ?? null;
 }
 
+/** Whether the window for the shift's next clock event closed before `now` without that event. */
+export function hasMissedClockWindow(shift, now) {
+  return ['clock_in_closed', 'clock_out_closed'].includes(getClockState(shift, now));
+}
+
 /** Returns the elapsed fraction of the rostered time, from 0 to 1. */
 export function getShiftProgress({ start, end }, now) {
   const fraction = (toEpochMs(now) - toEpochMs(start)) / (toEpochMs(end) - toEpochMs(start));

@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, EmptyState, FadeIn, QueryState, Screen } from '../../components';
+import { QueueNotices } from '../../components/offline/QueueNotices';
+import { FeaturedShift } from '../../components/workerShifts/FeaturedShift';
+import { FinishedShiftCard } from '../../components/workerShifts/FinishedShiftCard';
+import { Greeting } from '../../components/workerShifts/Greeting';
+import { HomeSkeleton } from '../../components/workerShifts/HomeSkeleton';
+import { MissingClockEventNotice } from '../../components/workerShifts/MissingClockEventNotice';
+import { UpcomingShifts } from '../../components/workerShifts/UpcomingShifts';
+import { WeekStrip } from '../../components/workerShifts/WeekStrip';
+import { SPACING } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRefreshScreen } from '../../hooks/useRefreshScreen';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { useWorkerRoster } from '../../hooks/useWorkerRoster';
+import { getLocalDate } from '../../utils/dateTime';
+import { groupHomeShifts } from '../../utils/homeShifts';
+
+export function WorkerHomeScreen() {
+  const now = useCurrentTime();
+  const isOnline = useIsOnline();
+  const refreshScreen = useRefreshScreen();
+  const { shifts, query } = useWorkerRoster();
+
+  return (
+    <Screen header={null} onRefresh={refreshScreen} contentStyle={styles.content}>
+      {/* The offline banner takes the greeting's space, so the clock button stays on a small screen. */}
+      {isOnline && <Greeting now={now} />}
+      <QueueNotices now={now} updatedAt={query.dataUpdatedAt} />
+      <QueryState query={query} skeleton={<HomeSkeleton />} hasOfflineBanner>
+        {() => <HomeSections shifts={shifts} now={now} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function HomeSections({ shifts, now }) {
+  const timeZone = useTimeZone();
+  const { featuredShift, otherClockableShifts, finishedShift, unclosedShifts, upcomingShifts } = groupHomeShifts(shifts, now, timeZone);
+
+  return (
+    <FadeIn style={styles.sections}>
+      {finishedShift && <FinishedShiftCard shift={finishedShift} />}
+      {featuredShift ? (
+        <FeaturedShift shift={featuredShift} otherShifts={otherClockableShifts} now={now} />
+      ) : (
+        <Card featured>
+          <EmptyState
+            compact={shifts.length > 0}
+            icon="calendar-blank-outline"
+            title={shifts.length > 0 ? 'No more shifts rostered yet' : 'No shifts rostered yet'}
+            message="You’ll get an alert when your coordinator rosters you on."
+          />
+        </Card>
+      )}
+      {unclosedShifts.map((shift) => (
+        <MissingClockEventNotice key={shift.id} shift={shift} />
+      ))}
+      <WeekStrip shifts={shifts} today={getLocalDate(now, timeZone)} />
+      {(featuredShift || upcomingShifts.length > 0) && <UpcomingShifts shifts={upcomingShifts} />}
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.sm },
+  sections: { gap: SPACING.md },
+});
