@@ -37,8 +37,15 @@ export function createQueueHarness({ shifts }) {
     if (proxyStatus === null) {
       return server.adapter(config);
     }
-    const response = { status: proxyStatus, config, data: '<html></html>', headers: { 'content-type': 'text/html' } };
-    return config.validateStatus(proxyStatus) ? response : Promise.reject({ isAxiosError: true, config, response });
+    const response = {
+      status: proxyStatus,
+      config,
+      data: '<html></html>',
+      headers: { 'content-type': 'text/html' },
+    };
+    return config.validateStatus(proxyStatus)
+      ? response
+      : Promise.reject({ isAxiosError: true, config, response });
   }
 
   function startApp(user = WORKER) {
@@ -64,7 +71,14 @@ export function createQueueHarness({ shifts }) {
       saveNote(shift, body = 'Went swimming.') {
         const { id: shiftId, participantId } = shift;
         const createdAt = new Date().toISOString();
-        const note = { id: services.createId(), participantId, shiftId, category: 'interaction', body, createdAt };
+        const note = {
+          id: services.createId(),
+          participantId,
+          shiftId,
+          category: 'interaction',
+          body,
+          createdAt,
+        };
         return actions.enqueueCaseNote(note, shift);
       },
     };

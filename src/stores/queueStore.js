@@ -111,6 +111,7 @@ export function createQueueStore({ services, userId }) {
       await updateEntry(entryId, {
         status: 'sent',
         needsReview: clockEvent.needsReview,
+        reviewReason: clockEvent.reviewReason,
         payload: { id, shiftId, kind, deviceTime },
         participantName: clockEvent.needsReview ? entry.participantName : undefined,
       });

@@ -15,3 +15,10 @@ export function findEffectiveClockEntry(entries, shiftId, kind) {
       isEffectiveClockEntry(entry) && entry.payload.shiftId === shiftId && entry.payload.kind === kind,
   );
 }
+
+/** Whether the worker repeated the tap of the rejected `entry` with success. */
+export function isSuperseded({ type, payload }, entries) {
+  return (
+    type === 'clockEvent' && findEffectiveClockEntry(entries, payload.shiftId, payload.kind) !== undefined
+  );
+}

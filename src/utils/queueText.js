@@ -9,7 +9,9 @@ export function getEntryDisplay({ type, payload }) {
 
 /** Returns the subject of a sentence about `entries`: "Your clock-in" or "3 items". */
 export function formatEntrySubject(entries) {
-  return entries.length === 1 ? `Your ${getEntryDisplay(entries[0]).noun.toLowerCase()}` : `${entries.length} items`;
+  return entries.length === 1
+    ? `Your ${getEntryDisplay(entries[0]).noun.toLowerCase()}`
+    : `${entries.length} items`;
 }
 
 /** Returns "Your clock-in is saved on this phone." or "3 items are saved on this phone." */

@@ -27,7 +27,8 @@ export const clockEventRoutes = [
         ...body,
         workerId: user.id,
         serverTime: now.toISOString(),
-        needsReview: shift === null || shift.status === 'cancelled',
+        needsReview: shift === null,
+        reviewReason: shift === null ? 'shift_reassigned' : null,
       };
       getRecords('clockEvents').push(clockEvent);
       if (!clockEvent.needsReview) {

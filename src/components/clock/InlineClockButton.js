@@ -9,9 +9,13 @@ export function InlineClockButton({ shift, now, onClock, ...buttonProps }) {
   const timeZone = useTimeZone();
   const kind = getAvailableClockKind(shift, now);
   if (!kind) {
-    return <Button disabled icon="lock-clock" label={describeClockInOpening(shift, now, timeZone).sentence} />;
+    return (
+      <Button disabled icon="lock-clock" label={describeClockInOpening(shift, now, timeZone).sentence} />
+    );
   }
 
   const { action, icon, tone } = CLOCK_KIND_DISPLAY[kind];
-  return <Button label={action} icon={icon} tone={tone} onPress={() => onClock(shift, kind)} {...buttonProps} />;
+  return (
+    <Button label={action} icon={icon} tone={tone} onPress={() => onClock(shift, kind)} {...buttonProps} />
+  );
 }

@@ -17,7 +17,11 @@ export function LocationAccessNotice({ canClockIn }) {
   const { links } = useServices();
   const { accessStatus, requestAccess } = useLocationAccess();
   const allowAction = { label: 'Allow', 'aria-label': 'Allow location', onPress: requestAccess };
-  const settingsAction = { label: 'Settings', 'aria-label': 'Open location settings', onPress: () => links.openSettings() };
+  const settingsAction = {
+    label: 'Settings',
+    'aria-label': 'Open location settings',
+    onPress: () => links.openSettings(),
+  };
 
   if (accessStatus === 'undetermined') {
     return (

@@ -21,7 +21,11 @@ export function RoundClockButton({ shift, now, onClock }) {
   const kind = getAvailableClockKind(shift, now);
   const ringSize = SIZE.clockRing * scale;
   const sizeStyle = { width: SIZE.clockButton * scale, height: SIZE.clockButton * scale };
-  const ringStyle = { width: ringSize, height: ringSize, backgroundColor: kind === 'in' ? tones.info.fill : undefined };
+  const ringStyle = {
+    width: ringSize,
+    height: ringSize,
+    backgroundColor: kind === 'in' ? tones.info.fill : undefined,
+  };
 
   return (
     <View style={[styles.circle, styles.ring, ringStyle]}>

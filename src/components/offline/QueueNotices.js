@@ -6,6 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDiscardEntry, useQueueEntries } from '../../hooks/useQueue';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatTimestamp } from '../../utils/dateTimeFormat';
+import { isSuperseded } from '../../utils/queueEntries';
 import { formatEntrySubject, formatSavedEntries } from '../../utils/queueText';
 import { OfflineBanner } from './OfflineBanner';
 import { QueueLoadFailureNotice } from './QueueLoadFailureNotice';
@@ -19,14 +20,26 @@ export function QueueNotices({ now, updatedAt }) {
   const isOnline = useIsOnline();
   const entries = useQueueEntries();
   const waitingEntries = entries.filter(({ status }) => status === 'waiting');
-  const rejectedEntries = entries.filter(({ status }) => status === 'rejected');
-  const isDelayed = waitingEntries.some(({ enqueuedAt }) => now - Date.parse(enqueuedAt) > DELAYED_ENTRY_AGE_MS);
-  const viewAction = { label: 'View', 'aria-label': 'View unsent items', onPress: () => navigation.navigate('UnsentItems') };
+  const rejectedEntries = entries.filter(
+    (entry) => entry.status === 'rejected' && !isSuperseded(entry, entries),
+  );
+  const isDelayed = waitingEntries.some(
+    ({ enqueuedAt }) => now - Date.parse(enqueuedAt) > DELAYED_ENTRY_AGE_MS,
+  );
+  const viewAction = {
+    label: 'View',
+    'aria-label': 'View unsent items',
+    onPress: () => navigation.navigate('UnsentItems'),
+  };
 
   return (
     <>
       <OfflineBanner
-        message={waitingEntries.length > 0 ? formatSavedEntries(waitingEntries) : 'Clocking and case notes still work.'}
+        message={
+          waitingEntries.length > 0
+            ? formatSavedEntries(waitingEntries)
+            : 'Clocking and case notes still work.'
+        }
         updatedAt={updatedAt}
       />
       <QueueLoadFailureNotice />
@@ -65,6 +78,7 @@ function RejectionNotice({ entries, action }) {
 
 function ReviewNotice({ entry, now }) {
   const discardEntry = useDiscardEntry();
+  const reason = useErrorMessage({ code: entry.reviewReason });
   const timestamp = formatTimestamp(entry.enqueuedAt, now, useTimeZone());
 
   return (
@@ -72,7 +86,7 @@ function ReviewNotice({ entry, now }) {
       announce
       icon="account-clock-outline"
       title={`${formatEntrySubject([entry])} was sent for review`}
-      message={`It no longer matched your shift with ${entry.participantName}. Your coordinator has the time (${timestamp}) and will check it.`}
+      message={`${reason} Your coordinator has your time with ${entry.participantName} (${timestamp}) and will check it.`}
       action={{ label: 'Got it', onPress: () => discardEntry.mutate(entry.id) }}
     />
   );

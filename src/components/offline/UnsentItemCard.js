@@ -17,7 +17,8 @@ export function UnsentItemCard({ entry, now, onRetry, onDiscard }) {
   const reason = useErrorMessage(entry.rejection);
   const { noun, icon } = getEntryDisplay(entry);
   const isRejected = entry.status === 'rejected';
-  const retryHint = entry.type === 'clockEvent' ? 'If you worked, Retry sends this time to your coordinator.' : null;
+  const retryHint =
+    entry.type === 'clockEvent' ? 'If you worked, Retry sends this time to your coordinator.' : null;
 
   return (
     <Card>

@@ -5,7 +5,13 @@ import { Avatar, Card, Divider, Row, Tag, Text, Touchable } from '..';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getLocalDate, getMinutesBetween } from '../../utils/dateTime';
-import { formatDuration, formatShiftTimes, formatTimeRange, formatTimeSince, formatTimeUntil } from '../../utils/dateTimeFormat';
+import {
+  formatDuration,
+  formatShiftTimes,
+  formatTimeRange,
+  formatTimeSince,
+  formatTimeUntil,
+} from '../../utils/dateTimeFormat';
 import { ShiftFacts } from './ShiftFacts';
 
 function getTimingTag(shift, now, timeZone) {
@@ -15,9 +21,17 @@ function getTimingTag(shift, now, timeZone) {
     return { label, icon: 'progress-clock', tone: 'active' };
   }
   if (getMinutesBetween(shift.start, now) > 0) {
-    return { label: `Started ${formatTimeSince(shift.start, now, timeZone)}`, icon: 'clock-alert-outline', tone: 'warning' };
+    return {
+      label: `Started ${formatTimeSince(shift.start, now, timeZone)}`,
+      icon: 'clock-alert-outline',
+      tone: 'warning',
+    };
   }
-  return { label: `Starts ${formatTimeUntil(shift.start, now, timeZone).toLowerCase()}`, icon: 'clock-outline', tone: 'info' };
+  return {
+    label: `Starts ${formatTimeUntil(shift.start, now, timeZone).toLowerCase()}`,
+    icon: 'clock-outline',
+    tone: 'info',
+  };
 }
 
 export function FeaturedShiftCard({ shift, now }) {
@@ -26,7 +40,9 @@ export function FeaturedShiftCard({ shift, now }) {
   const heading = shift.status === 'in_progress' ? 'Current shift' : 'Next shift';
   const timingTag = getTimingTag(shift, now, timeZone);
   const startsToday = getLocalDate(shift.start, timeZone) === getLocalDate(now, timeZone);
-  const timesText = startsToday ? formatTimeRange(shift.start, shift.end, timeZone) : formatShiftTimes(shift, now, timeZone);
+  const timesText = startsToday
+    ? formatTimeRange(shift.start, shift.end, timeZone)
+    : formatShiftTimes(shift, now, timeZone);
 
   return (
     <Card featured padded={false}>

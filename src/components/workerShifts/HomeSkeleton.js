@@ -14,7 +14,12 @@ export function HomeSkeleton() {
         </Row>
         <Skeleton width="70%" />
       </Card>
-      <Skeleton width={SIZE.clockButton} height={SIZE.clockButton} radius={RADIUS.round} style={styles.button} />
+      <Skeleton
+        width={SIZE.clockButton}
+        height={SIZE.clockButton}
+        radius={RADIUS.round}
+        style={styles.button}
+      />
       <Skeleton height={84} radius={RADIUS.card} />
       <Skeleton width="35%" height={16} />
       <Skeleton height={66} radius={RADIUS.card} />

@@ -21,7 +21,10 @@ export function MissingClockEventNotice({ shift }) {
           ? `Tell your coordinator when you finished with ${shift.participantName}, so you’re paid for it.`
           : 'If you worked this shift, tell your coordinator your times, so you’re paid for it.'
       }
-      action={{ label: 'Fix times', onPress: () => navigation.navigate('TimesheetEntry', { shiftId: shift.id }) }}
+      action={{
+        label: 'Fix times',
+        onPress: () => navigation.navigate('TimesheetEntry', { shiftId: shift.id }),
+      }}
     />
   );
 }

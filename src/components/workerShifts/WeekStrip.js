@@ -43,7 +43,13 @@ export function WeekStrip({ shifts, today }) {
   return (
     <Card padded={false} style={styles.strip}>
       {listWeekDates(today).map((date) => (
-        <DayCell key={date} date={date} shifts={filterByDate(date)} isToday={date === today} onPress={() => openDay(date)} />
+        <DayCell
+          key={date}
+          date={date}
+          shifts={filterByDate(date)}
+          isToday={date === today}
+          onPress={() => openDay(date)}
+        />
       ))}
       {listedDate && (
         <Sheet visible title={formatDate(listedDate, 'long')} onDismiss={() => setListedDate(null)}>

@@ -11,7 +11,8 @@ import { getEntryDisplay } from '../../utils/queueText';
 
 const DISCARD_MESSAGES = {
   clockEvent: 'Your provider won’t get this time, so it won’t count towards your pay. This can’t be undone.',
-  caseNote: 'Your provider won’t get this note, and it will be deleted from this phone. This can’t be undone.',
+  caseNote:
+    'Your provider won’t get this note, and it will be deleted from this phone. This can’t be undone.',
 };
 
 export function UnsentItemsScreen() {
@@ -30,7 +31,11 @@ export function UnsentItemsScreen() {
   return (
     <Screen
       title="Unsent items"
-      footer={hasWaitingEntry && <Button icon="cloud-upload-outline" label="Send now" onPress={sendWaitingEntries} />}
+      footer={
+        hasWaitingEntry && (
+          <Button icon="cloud-upload-outline" label="Send now" onPress={sendWaitingEntries} />
+        )
+      }
     >
       <OfflineBanner message="Clocking and case notes still work." />
       <QueueLoadFailureNotice />
@@ -45,7 +50,8 @@ export function UnsentItemsScreen() {
       ))}
       {hasWaitingEntry && (
         <Text tone="secondary" centered>
-          Waiting items keep their original times. They send by themselves when Rosella is open and has a connection.
+          Waiting items keep their original times. They send by themselves when Rosella is open and has a
+          connection.
         </Text>
       )}
       {loadStatus === 'loaded' && unsentEntries.length === 0 && (
@@ -56,7 +62,9 @@ export function UnsentItemsScreen() {
           message="Clock times and case notes wait here when there’s no reception."
         />
       )}
-      {entryToDiscard && <DiscardEntryDialog entry={entryToDiscard} onDismiss={() => setEntryToDiscard(null)} />}
+      {entryToDiscard && (
+        <DiscardEntryDialog entry={entryToDiscard} onDismiss={() => setEntryToDiscard(null)} />
+      )}
     </Screen>
   );
 }

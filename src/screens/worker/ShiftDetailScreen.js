@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { ActionTile, Card, Columns, hasQueryData, Notice, QueryState, Screen, Text } from '../../components';
 import { RecentCaseNotes } from '../../components/caseNotes/RecentCaseNotes';
-import { CantAttendSheet } from '../../components/cover/CantAttendSheet';
 import { QueueNotices } from '../../components/offline/QueueNotices';
 import { SafetyAlertsNotice } from '../../components/participants/SafetyAlertsNotice';
 import { SupportSummaryCard } from '../../components/participants/SupportSummaryCard';
@@ -25,28 +24,29 @@ export function ShiftDetailScreen({ navigation, route }) {
   const hasFooter = shift && shift.status !== 'cancelled' && !hasMissedClockWindow(shift, now);
 
   return (
-    <Screen title="Shift" onRefresh={refreshScreen} footer={hasFooter && <ShiftFooter shift={shift} now={now} />}>
+    <Screen
+      title="Shift"
+      onRefresh={refreshScreen}
+      footer={hasFooter && <ShiftFooter shift={shift} now={now} />}
+    >
       <QueueNotices now={now} updatedAt={query.dataUpdatedAt} />
       <QueryState query={query} hasOfflineBanner>
         {() => (
           <>
             <ShiftSummaryCard shift={shift} now={now} />
             {shift.status === 'cancelled' ? (
-              <Notice tone="neutral" icon="cancel" title="This shift was cancelled" message="You don’t need to attend." />
+              <Notice
+                tone="neutral"
+                icon="cancel"
+                title="This shift was cancelled"
+                message="You don’t need to attend."
+              />
             ) : (
               <SupportSections shift={shift} now={now} onCantAttend={() => setCantAttendShift(shift)} />
             )}
           </>
         )}
       </QueryState>
-      {cantAttendShift && (
-        <CantAttendSheet
-          visible
-          shift={cantAttendShift}
-          onDismiss={() => setCantAttendShift(null)}
-          onRecorded={() => navigation.goBack()}
-        />
-      )}
     </Screen>
   );
 }
@@ -71,9 +71,6 @@ function SupportSections({ shift, now, onCantAttend }) {
       <Columns gap="sm">
         <ActionTile {...caseNoteAction} />
         <ActionTile {...incidentAction} />
-        {shift.status === 'scheduled' && !isClockEventMissing && (
-          <ActionTile icon="calendar-remove" label="Can’t attend" onPress={onCantAttend} />
-        )}
       </Columns>
       <RecentCaseNotes participantId={shift.participantId} />
     </>

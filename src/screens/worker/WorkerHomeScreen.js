@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Card, EmptyState, FadeIn, QueryState, Screen } from '../../components';
+import { NotificationPermissionCard } from '../../components/alerts/NotificationPermissionCard';
 import { QueueNotices } from '../../components/offline/QueueNotices';
 import { FeaturedShift } from '../../components/workerShifts/FeaturedShift';
 import { FinishedShiftCard } from '../../components/workerShifts/FinishedShiftCard';
@@ -38,7 +39,8 @@ export function WorkerHomeScreen() {
 
 function HomeSections({ shifts, now }) {
   const timeZone = useTimeZone();
-  const { featuredShift, otherClockableShifts, finishedShift, unclosedShifts, upcomingShifts } = groupHomeShifts(shifts, now, timeZone);
+  const { featuredShift, otherClockableShifts, finishedShift, unclosedShifts, upcomingShifts } =
+    groupHomeShifts(shifts, now, timeZone);
 
   return (
     <FadeIn style={styles.sections}>
@@ -59,6 +61,7 @@ function HomeSections({ shifts, now }) {
         <MissingClockEventNotice key={shift.id} shift={shift} />
       ))}
       <WeekStrip shifts={shifts} today={getLocalDate(now, timeZone)} />
+      <NotificationPermissionCard />
       {(featuredShift || upcomingShifts.length > 0) && <UpcomingShifts shifts={upcomingShifts} />}
     </FadeIn>
   );

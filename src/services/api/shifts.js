@@ -1,4 +1,4 @@
-import { zShiftDetailResponse, zShiftList, zShiftResponse } from './generated/schemas';
+import { zShiftDetailResponse, zShiftListResponse } from './generated/schemas';
 import { sendRequest } from './httpClient';
 
 /**
@@ -7,7 +7,12 @@ import { sendRequest } from './httpClient';
  * @param {{ from: string, to: string, workerId?: string, participantId?: string, status?: string }} params
  */
 export async function listShifts(httpClient, params) {
-  const page = await sendRequest(httpClient, { method: 'GET', url: '/shifts', params, schema: zShiftList });
+  const page = await sendRequest(httpClient, {
+    method: 'GET',
+    url: '/shifts',
+    params,
+    schema: zShiftListResponse,
+  });
   if (!page.nextCursor) {
     return page.items;
   }
@@ -19,7 +24,7 @@ export function getShift(httpClient, shiftId) {
 }
 
 export function createShift(httpClient, data) {
-  return sendRequest(httpClient, { method: 'POST', url: '/shifts', data, schema: zShiftResponse });
+  return sendRequest(httpClient, { method: 'POST', url: '/shifts', data, schema: zShiftDetailResponse });
 }
 
 /** `data` holds the `version` that was read and the changed fields. */
@@ -28,7 +33,7 @@ export function updateShift(httpClient, shiftId, data) {
     method: 'PATCH',
     url: `/shifts/${shiftId}`,
     data,
-    schema: zShiftResponse,
+    schema: zShiftDetailResponse,
   });
 }
 
@@ -38,5 +43,5 @@ export function deleteShift(httpClient, shiftId) {
 
 export function cancelShift(httpClient, shiftId, data = {}) {
   const url = `/shifts/${shiftId}/cancel`;
-  return sendRequest(httpClient, { method: 'POST', url, data, schema: zShiftResponse });
+  return sendRequest(httpClient, { method: 'POST', url, data, schema: zShiftDetailResponse });
 }

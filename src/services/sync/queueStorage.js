@@ -13,6 +13,7 @@ const FORMAT_VERSION = 1;
  * @property {string} [participantName] Identifies the entry to the user after its shift has left the cache.
  * @property {{ status: number, code: string, details: object }} [rejection] Set while `status` is 'rejected'.
  * @property {boolean} [needsReview] Set on a sent clock event.
+ * @property {string | null} [reviewReason] Set on a sent clock event.
  */
 
 /** Persists the queue of `userId` with one storage key for each entry, so no write can overwrite another entry. */

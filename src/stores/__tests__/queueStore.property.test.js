@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildShift } from '../../../jest/builders/shifts';
 import { createQueueHarness } from '../../../jest/queueHarness';
@@ -36,8 +36,18 @@ const stepArbitrary = fc.oneof(
   { weight: 2, arbitrary: fc.constant({ type: 'saveNote' }) },
   { weight: 2, arbitrary: fc.constant({ type: 'restart' }) },
   { weight: 1, arbitrary: fc.constant({ type: 'failNextWrite' }) },
-  { weight: 4, arbitrary: fc.constantFrom(0, 1000, 6000, 20_000).map((durationMs) => ({ type: 'advanceTime', durationMs })) },
-  { weight: 4, arbitrary: fc.constantFrom(...Object.keys(NETWORK_CONDITIONS)).map((name) => ({ type: 'setNetwork', name })) },
+  {
+    weight: 4,
+    arbitrary: fc
+      .constantFrom(0, 1000, 6000, 20_000)
+      .map((durationMs) => ({ type: 'advanceTime', durationMs })),
+  },
+  {
+    weight: 4,
+    arbitrary: fc
+      .constantFrom(...Object.keys(NETWORK_CONDITIONS))
+      .map((name) => ({ type: 'setNetwork', name })),
+  },
 );
 
 /** Returns an array that receives each clock event and case note at the moment that the server stores it. */
@@ -58,7 +68,11 @@ async function runSteps(harness, steps) {
   const { storage } = harness.services;
   const { setItem } = storage;
   const acceptedTaps = [];
-  const recordIfAccepted = (promise, tap) => promise.then(() => acceptedTaps.push(tap), () => {});
+  const recordIfAccepted = (promise, tap) =>
+    promise.then(
+      () => acceptedTaps.push(tap),
+      () => {},
+    );
   let queue = harness.startApp();
 
   for (const [stepIndex, step] of steps.entries()) {

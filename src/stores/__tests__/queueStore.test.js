@@ -29,7 +29,14 @@ describe('a tap', () => {
     await advanceTime(0);
 
     expect(server.getRecords('clockEvents')).toMatchObject([
-      { kind: 'in', source: 'online', deviceTime: TAP_TIME, lat: -33.8688, lng: 151.2093, accuracyMetres: 12 },
+      {
+        kind: 'in',
+        source: 'online',
+        deviceTime: TAP_TIME,
+        lat: -33.8688,
+        lng: 151.2093,
+        accuracyMetres: 12,
+      },
     ]);
   });
 
@@ -90,7 +97,9 @@ describe('when location never resolves', () => {
     await startApp().tapClockButton(SHIFT, 'in');
     await advanceTime(5000);
 
-    expect(server.getRecords('clockEvents')).toMatchObject([{ serverTime: '2027-03-07T22:00:05.000Z', lat: null }]);
+    expect(server.getRecords('clockEvents')).toMatchObject([
+      { serverTime: '2027-03-07T22:00:05.000Z', lat: null },
+    ]);
   });
 });
 
@@ -148,14 +157,24 @@ describe('a failed attempt', () => {
     const queue = startApp();
     server.loseNextResponse();
     server.refuse('POST /case-notes', { status: 401, code: 'not_authenticated' });
-    await Promise.all([queue.tapClockButton(SHIFT, 'in'), queue.saveNote(SHIFT), queue.tapClockButton(SHIFT, 'out')]);
+    await Promise.all([
+      queue.tapClockButton(SHIFT, 'in'),
+      queue.saveNote(SHIFT),
+      queue.tapClockButton(SHIFT, 'out'),
+    ]);
     await advanceTime(MINUTE_MS);
 
     server.stopRefusing();
     const signedInQueue = startApp();
     await advanceTime(0);
 
-    expect(server.requests.map(({ body }) => body.kind ?? 'note')).toEqual(['in', 'in', 'note', 'note', 'out']);
+    expect(server.requests.map(({ body }) => body.kind ?? 'note')).toEqual([
+      'in',
+      'in',
+      'note',
+      'note',
+      'out',
+    ]);
     expect(listStoredKinds()).toEqual(['in', 'out']);
     expect(server.getRecords('caseNotes')).toHaveLength(1);
     expect(signedInQueue.listUnsentEntries()).toEqual([]);
@@ -178,7 +197,9 @@ describe('an entry that the API refuses', () => {
     const queue = startApp();
     await advanceTime(MINUTE_MS);
 
-    expect(queue.listUnsentEntries()).toMatchObject([{ status: 'rejected', rejection: { code: 'not_found' } }]);
+    expect(queue.listUnsentEntries()).toMatchObject([
+      { status: 'rejected', rejection: { code: 'not_found' } },
+    ]);
   });
 
   test('does not hold back later entries', async () => {

@@ -44,13 +44,18 @@ describe('applyClockEntries', () => {
   test('applies a sent clock-in to a stale shift', () => {
     const entries = [buildClockEntry('in', '08:58', { status: 'sent' })];
 
-    expect(applyClockEntries(SHIFT, entries)).toMatchObject({ status: 'in_progress', isWaitingToSend: false });
+    expect(applyClockEntries(SHIFT, entries)).toMatchObject({
+      status: 'in_progress',
+      isWaitingToSend: false,
+    });
   });
 
   test("keeps the server's time once the shift reflects the event", () => {
     const shift = { ...SHIFT, status: 'in_progress', clockedInAt: '2027-03-07T22:00:00.000Z' };
 
-    expect(applyClockEntries(shift, [buildClockEntry('in', '08:58')]).clockedInAt).toBe('2027-03-07T22:00:00.000Z');
+    expect(applyClockEntries(shift, [buildClockEntry('in', '08:58')]).clockedInAt).toBe(
+      '2027-03-07T22:00:00.000Z',
+    );
   });
 
   test.each([
@@ -61,6 +66,8 @@ describe('applyClockEntries', () => {
   });
 
   test('does not start a cancelled shift', () => {
-    expect(applyClockEntries({ ...SHIFT, status: 'cancelled' }, [buildClockEntry('in', '08:58')]).status).toBe('cancelled');
+    expect(
+      applyClockEntries({ ...SHIFT, status: 'cancelled' }, [buildClockEntry('in', '08:58')]).status,
+    ).toBe('cancelled');
   });
 });
