@@ -14,8 +14,7 @@ import {
   listRecentCaseNotes,
   updateCaseNote,
 } from '../services/api/caseNotes';
-import { mergePendingNotes } from '../utils/caseNotes';
-import { matchesSearch } from '../utils/text';
+import { matchesNoteFilters, mergePendingNotes } from '../utils/caseNotes';
 import { usePendingCaseNotes } from './useQueue';
 import { useSession } from './useSession';
 
@@ -66,9 +65,7 @@ export function usePagedCaseNotes({ participantId, category, search }) {
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
   });
-  const pendingNotes = usePendingCaseNotes(participantId).filter(
-    (note) => (!category || note.category === category) && matchesSearch(note.body, search),
-  );
+  const pendingNotes = usePendingCaseNotes(participantId).filter((note) => matchesNoteFilters(note, params));
   return { query, caseNotes: mergePendingNotes(flattenPages(query.data), pendingNotes, user) };
 }
 

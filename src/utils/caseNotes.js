@@ -1,4 +1,9 @@
 import { toEpochMs } from './dateTime';
+import { matchesSearch } from './text';
+
+export function matchesNoteFilters(caseNote, { category, search }) {
+  return (!category || caseNote.category === category) && matchesSearch(caseNote.body, search);
+}
 
 /** Adds `author`'s queued notes that `fetchedNotes` lacks, and sorts the result newest first. */
 export function mergePendingNotes(fetchedNotes, pendingNotes, author) {
