@@ -29,10 +29,14 @@ def create_session(user: User, now: datetime) -> UserSession:
     return session
 
 
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def encode_token(session: UserSession) -> str:
     """The token has no expiry claim: its session row decides."""
     claims = {"sub": session.user.auth_id, "sid": session.id}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(), TOKEN_ALGORITHM)
 
 
 def select_valid_sessions(now: datetime) -> Select[UserSession]:
@@ -41,7 +45,7 @@ def select_valid_sessions(now: datetime) -> Select[UserSession]:
 
 def authenticate_token(token: str, now: datetime) -> UserSession:
     try:
-        claims = jwt.decode(token, get_settings().secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError:
         raise UnauthenticatedError("the bearer token is missing or invalid") from None
     statement = (

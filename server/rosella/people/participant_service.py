@@ -7,6 +7,7 @@ from rosella.database import db
 from rosella.live_updates import publish_change
 from rosella.models.participant import Participant
 from rosella.models.shift import CancellationRequester, Shift
+from rosella.models.shift_series import ShiftSeries
 from rosella.models.user import User
 from rosella.people.future_shifts import list_future_shifts
 from rosella.people.schemas import (
@@ -15,7 +16,12 @@ from rosella.people.schemas import (
     ParticipantResponse,
     UpdateParticipantRequest,
 )
-from rosella.permissions import get_or_404, select_rostered_worker_ids, select_visible_participants
+from rosella.permissions import (
+    get_or_404,
+    select_rostered_worker_ids,
+    select_visible_participants,
+    select_visible_series,
+)
 from rosella.shifts.changes import ShiftChange
 from rosella.shifts.lifecycle import apply_changes
 from rosella.shifts.service import build_cancellation
@@ -53,7 +59,7 @@ def create_participant(body: CreateParticipantRequest, *, coordinator: User, now
 
 
 def move_home_shifts(previous_address_by_id: dict[str, str], *, coordinator: User, now: datetime) -> None:
-    """Move future shifts at each participant's previous address to their new one."""
+    """Move future shifts and series at each participant's previous address to their new one."""
     shifts = list_future_shifts(Shift.participant_id.in_(previous_address_by_id), user=coordinator, now=now)
     changes = [
         ShiftChange(shift, ShiftEvent.EDIT, {"address": shift.participant.address, "lat": None, "lng": None})
@@ -61,6 +67,12 @@ def move_home_shifts(previous_address_by_id: dict[str, str], *, coordinator: Use
         if shift.address.lower() == previous_address_by_id[shift.participant_id].lower()
     ]
     apply_changes(changes, actor=coordinator, now=now)
+    for series in db.session.scalars(
+        select_visible_series(coordinator).where(ShiftSeries.participant_id.in_(previous_address_by_id))
+    ):
+        if series.address.lower() == previous_address_by_id[series.participant_id].lower():
+            address = db.session.get_one(Participant, series.participant_id).address
+            assign_values(series, {"address": address, "lat": None, "lng": None})
 
 
 def update_participants(

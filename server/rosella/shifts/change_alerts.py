@@ -10,7 +10,7 @@ from rosella.database import db
 from rosella.live_updates import list_coordinator_ids
 from rosella.local_time import format_interval
 from rosella.models.alert import AlertKind
-from rosella.models.shift import Shift, ShiftStatus
+from rosella.models.shift import Shift
 from rosella.models.user import User
 from rosella.shifts.changes import AppliedChange
 from rosella.shifts.times import is_shift_urgent
@@ -46,10 +46,7 @@ def format_shift_times(shift: Shift) -> str:
 
 
 def choose_coordinator_template(change: AppliedChange, actor: User | None) -> AlertTemplate | None:
-    is_accepted_offer = actor is not None and actor.id == change.shift.worker_id
-    if change.event == ShiftEvent.ASSIGN and (
-        change.previous_status == ShiftStatus.NEEDS_COVER or is_accepted_offer
-    ):
+    if change.is_cover_filled(actor):
         return COVER_FILLED
     return COORDINATOR_TEMPLATE_BY_EVENT.get(change.event)
 

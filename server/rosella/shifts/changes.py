@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any
 
 from rosella.models.shift import Shift, ShiftStatus
+from rosella.models.user import User
 from rosella.shifts.transitions import ShiftEvent
 
 
@@ -28,3 +29,9 @@ class AppliedChange:
     @property
     def has_new_times(self) -> bool:
         return (self.shift.start, self.shift.end) != (self.previous_start, self.previous_end)
+
+    def is_cover_filled(self, actor: User | None) -> bool:
+        is_accepted_offer = actor is not None and actor.id == self.shift.worker_id
+        return self.event == ShiftEvent.ASSIGN and (
+            self.previous_status == ShiftStatus.NEEDS_COVER or is_accepted_offer
+        )

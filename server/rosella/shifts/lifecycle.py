@@ -60,6 +60,8 @@ def write_change(change: ShiftChange, *, actor: User | None, now: datetime) -> A
             db.session.add(
                 FormerAssignment(shift_id=shift.id, worker_id=applied.previous_worker_id, removed_at=now)
             )
+    if change.event == ShiftEvent.REPORT_UNAVAILABLE or applied.is_cover_filled(actor):
+        shift.is_individually_changed = True
     record_audit_event(shift, change.event, changes, actor=actor, now=now)
     return applied
 

@@ -21,6 +21,8 @@ from rosella.shifts.schemas import CreateShiftRequest, UpdateShiftRequest
 from rosella.shifts.times import validate_shift_times
 from rosella.shifts.transitions import ShiftEvent
 
+EDITABLE_FIELDS = set(UpdateShiftRequest.model_fields) - {"version"}
+
 
 class ParticipantInactiveError(RuleError):
     code = "participant_inactive"
@@ -71,7 +73,7 @@ def read_changed_values(
 ) -> dict[str, Any]:
     """Validate `body` against `shift`, except for eligibility, and return the values that differ."""
     validate_version(sent_version=body.version, stored_version=shift.version)
-    sent_values = body.model_dump(exclude={"version"}, exclude_unset=True)
+    sent_values = body.model_dump(include=EDITABLE_FIELDS, exclude_unset=True)
     values = {name: value for name, value in sent_values.items() if value != getattr(shift, name)}
     if "address" in values:
         values |= {"lat": body.lat, "lng": body.lng}
