@@ -1,0 +1,62 @@
+"""Undoes what spreadsheets and typists do to a cell's text."""
+
+import re
+import unicodedata
+
+PHONE_FIELDS = ("phone", "emergency_contact_phone")
+EMPTY_MARKERS = {"", "-", "--", "\N{EN DASH}", "\N{EM DASH}", "n/a", "none", "nil", "null"}
+NAME_FIELDS = {"name", "first_name", "last_name"}
+
+# ="0412" and '0412 are the two ways to make a spreadsheet keep digits as text.
+TEXT_GUARD_PATTERN = re.compile(r"""="(.*)"|'([+\d][\d ]*)""")
+# An Australian mobile or landline number after a spreadsheet has stored it as a number.
+PHONE_WITHOUT_ZERO_PATTERN = re.compile(r"[23478]\d{8}")
+PHONE_WITHOUT_PLUS_PATTERN = re.compile(r"61[23478]\d{8}")
+# A failed formula, or a long number whose digits were rounded away.
+SPREADSHEET_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|[A-Z/0]+!|#+)|\d\.\d+E\+\d+")
+
+
+def clean_text(text: str) -> str:
+    text = unicodedata.normalize("NFC", text).replace("\N{NO-BREAK SPACE}", " ")
+    # Text copied from a web page or a phone's contacts carries invisible formatting characters.
+    text = re.sub("[\u200b\u200e\u200f\u202a-\u202e\ufeff]", "", text)
+    text = "\n".join(text.strip().splitlines())
+    match = TEXT_GUARD_PATTERN.fullmatch(text)
+    return (match[2] or match[1]) if match else text
+
+
+def restore_phone_prefix(phone: str) -> str:
+    digits = phone.replace(" ", "")
+    if PHONE_WITHOUT_ZERO_PATTERN.fullmatch(digits):
+        return f"0{phone}"
+    if PHONE_WITHOUT_PLUS_PATTERN.fullmatch(digits):
+        return f"+{phone}"
+    return phone
+
+
+def is_spreadsheet_error(text: str) -> bool:
+    return SPREADSHEET_ERROR_PATTERN.fullmatch(text) is not None
+
+
+def join_name(name: str, first_name: str, last_name: str) -> str:
+    """Beside a surname column, a "Name" column holds either the first name or the full name."""
+    name = name or first_name
+    has_last_name = f" {last_name} ".casefold() in f" {name.replace(',', ' ')} ".casefold()
+    return name if has_last_name and name != first_name else f"{name} {last_name}".strip()
+
+
+def clean_row(text_by_field: dict[str, str]) -> dict[str, str]:
+    """Return the row's non-empty texts, with its name parts and its two phone columns merged."""
+    texts = {field: clean_text(text) for field, text in text_by_field.items()}
+    texts = {
+        field: text
+        for field, text in texts.items()
+        if field in NAME_FIELDS or text.casefold() not in EMPTY_MARKERS
+    }
+    if name := join_name(texts.pop("name", ""), texts.pop("first_name", ""), texts.pop("last_name", "")):
+        texts["name"] = name
+    if "mobile" in texts:
+        texts["phone"] = texts.pop("mobile")
+    for field in texts.keys() & PHONE_FIELDS:
+        texts[field] = restore_phone_prefix(texts[field])
+    return texts
