@@ -5,6 +5,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from rosella.alerts.routes import blueprint as alerts_blueprint
 from rosella.auth.routes import blueprint as auth_blueprint
 from rosella.auth.sockets import SocketAsyncMode, init_sockets
+from rosella.backups import backup_command, restore_command
 from rosella.case_notes.routes import blueprint as case_notes_blueprint
 from rosella.clock import Clock, read_system_clock
 from rosella.clock_events.routes import blueprint as clock_events_blueprint
@@ -74,6 +75,8 @@ def create_app(
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    app.cli.add_command(backup_command)
+    app.cli.add_command(restore_command)
 
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]
     return app

@@ -18,6 +18,7 @@ TITLE_BY_KIND = {
     AlertKind.CORRECTION_DECLINED: "Correction declined",
     AlertKind.INCIDENT_SUBMITTED: "Incident reported",
     AlertKind.INCIDENT_STATUS_CHANGED: "Incident updated",
+    AlertKind.INCIDENT_UPDATE_ADDED: "Update on an incident",
     AlertKind.INCIDENT_DEADLINE: "NDIS Commission deadline",
     AlertKind.ACTIVATION_REQUESTED: "Waiting to be activated",
     AlertKind.SCREENING_EXPIRING: "Worker screening expires",

@@ -25,6 +25,7 @@ class AlertKind(StrEnum):
     CORRECTION_DECLINED = auto()
     INCIDENT_SUBMITTED = auto()
     INCIDENT_STATUS_CHANGED = auto()
+    INCIDENT_UPDATE_ADDED = auto()
     INCIDENT_DEADLINE = auto()
     ACTIVATION_REQUESTED = auto()
     SCREENING_EXPIRING = auto()
