@@ -1,10 +1,13 @@
 """Actions and observations that tests share."""
 
 from contextlib import contextmanager
+from unittest.mock import patch
 from uuid import uuid4
 
+from celery import Task
 from flask import current_app
 from flask.testing import FlaskClient
+from kombu.exceptions import OperationalError
 from sqlalchemy import event, select
 
 from rosella.auth.sessions import create_session, encode_token
@@ -50,6 +53,10 @@ def run_periodic_task_at(local_time):
     set_time(local_time)
     refresh_test_session()
     run_periodic_task()
+
+
+def stop_broker():
+    return patch.object(Task, "apply_async", side_effect=OperationalError)
 
 
 def post_clock_event(client, shift, kind, at, *, synced_at=None, **fields):

@@ -2,13 +2,11 @@ from smtplib import SMTPRecipientsRefused
 from unittest.mock import patch
 
 import pytest
-from celery import Task
-from kombu.exceptions import OperationalError
 
 from rosella.emails.smtp import VerifiedConnection
 from rosella.models.outbound_email import OutboundEmail
 from tests.factories import build_shift_body, create_shift, create_user
-from tests.helpers import create_token, list_alerts, list_records, run_periodic_task_at
+from tests.helpers import create_token, list_alerts, list_records, run_periodic_task_at, stop_broker
 
 
 def connect_socket(app, token):
@@ -18,10 +16,6 @@ def connect_socket(app, token):
 
 def list_changes(socket):
     return [event["args"][0] for event in socket.get_received()]
-
-
-def stop_broker():
-    return patch.object(Task, "apply_async", side_effect=OperationalError)
 
 
 def test_recipient_gets_only_the_type_and_id(app, coordinator_client, worker):

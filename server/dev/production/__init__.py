@@ -1,0 +1,1 @@
+"""Runs the files in `deploy/` on loopback, for integration tests and benchmarks."""
