@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '..';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { describeRosterCell } from '../../utils/rosterText';
+import { RosterCell } from './RosterCell';
+import { RosterRowHeader } from './RosterRowHeader';
+import { useRosterLayout } from './useRosterLayout';
+
+/** One person's strip of seven cells. */
+export const RosterWeekRow = memo(function RosterWeekRow({ row, days, view, now, onPressCell }) {
+  const timeZone = useTimeZone();
+  const { stripStyle } = useRosterLayout();
+
+  return (
+    <Card padded={false} style={styles.card}>
+      <RosterRowHeader row={row} />
+      <View style={stripStyle}>
+        {row.shiftsByDay.map((shifts, dayIndex) => (
+          <RosterCell
+            key={dayIndex}
+            label={describeRosterCell({ name: row.name, dayLabel: days[dayIndex].label, shifts, view, now, timeZone })}
+            shifts={shifts}
+            canAddShift={row.isActive}
+            now={now}
+            timeZone={timeZone}
+            onPress={() => onPressCell(row, dayIndex)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: 5 },
+});
