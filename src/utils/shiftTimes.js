@@ -1,0 +1,64 @@
+import { minutesInDay } from 'date-fns/constants';
+
+import { getLocalDate, getLocalTime, getMinutesBetween, toInstant } from './dateTime';
+import { addLocalDays } from './dateTimeCalendar';
+import { formatDate, formatDuration } from './dateTimeFormat';
+
+/** Returns the wall-clock values that the shift editor shows for `shift`. */
+export function getShiftTimeValues(shift, timeZone) {
+  return {
+    date: getLocalDate(shift.start, timeZone),
+    startTime: getLocalTime(shift.start, timeZone),
+    endTime: getLocalTime(shift.end, timeZone),
+  };
+}
+
+// Daylight saving repeats an hour, so converting an unedited wall-clock value again could move the instant.
+function resolveInstant(localDate, localTime, savedInstant, timeZone) {
+  const isUnedited =
+    savedInstant &&
+    getLocalDate(savedInstant, timeZone) === localDate &&
+    getLocalTime(savedInstant, timeZone) === localTime;
+  return isUnedited ? savedInstant : toInstant(localDate, localTime, timeZone)?.toISOString();
+}
+
+function describeSkippedTime(localDate, localTime) {
+  return `${localTime} doesn’t exist on ${formatDate(localDate, 'dayMonth')}, because the clocks go forward.`;
+}
+
+/**
+ * Converts the editor's wall-clock values to instants. An `endTime` at or before `startTime` is on the next day.
+ *
+ * @param {{ date: string, startTime: string, endTime: string }} values
+ * @param {string} timeZone
+ * @param {object} [savedShift] The shift being edited, whose unedited instants are kept.
+ * @returns {{ start: string, end: string } | { error: { field: string, message: string } }}
+ */
+export function resolveShiftTimes(values, timeZone, savedShift) {
+  const savedValues = savedShift && getShiftTimeValues(savedShift, timeZone);
+  if (savedValues && Object.keys(savedValues).every((name) => savedValues[name] === values[name])) {
+    return { start: savedShift.start, end: savedShift.end };
+  }
+
+  const { date, startTime, endTime } = values;
+  const start = resolveInstant(date, startTime, savedShift?.start, timeZone);
+  if (!start) {
+    return { error: { field: 'startTime', message: describeSkippedTime(date, startTime) } };
+  }
+
+  const endDate = endTime > startTime ? date : addLocalDays(date, 1);
+  const end = resolveInstant(endDate, endTime, savedShift?.end, timeZone);
+  if (!end) {
+    return { error: { field: 'endTime', message: describeSkippedTime(endDate, endTime) } };
+  }
+
+  const durationMinutes = getMinutesBetween(start, end);
+  if (durationMinutes <= 0) {
+    return { error: { field: 'endTime', message: 'The end must be after the start.' } };
+  }
+  if (durationMinutes > minutesInDay) {
+    const message = `A shift can last up to 24 h. This one is ${formatDuration(durationMinutes)}, because the clocks go back.`;
+    return { error: { field: 'endTime', message } };
+  }
+  return { start, end };
+}
