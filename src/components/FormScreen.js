@@ -20,6 +20,7 @@ import { BackButton } from './ScreenHeader';
  *   mutation's onSuccess instead would meet the confirmation.
  * @param {() => void} [props.onSaved] Replaces going back once `isSaved` is true.
  * @param {boolean} [props.hasUnsavedChanges] Overrides the form's `isDirty`.
+ * @param {() => void} [props.onDiscard] Called when the user confirms leaving without saving.
  */
 export function FormScreen({
   title,
@@ -29,6 +30,7 @@ export function FormScreen({
   isSaved = false,
   onSaved,
   hasUnsavedChanges,
+  onDiscard,
   children,
   ...actionProps
 }) {
@@ -47,6 +49,7 @@ export function FormScreen({
 
   function discardChanges() {
     setBlockedAction(null);
+    onDiscard?.();
     navigation.dispatch(blockedAction);
   }
 

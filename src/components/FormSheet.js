@@ -8,8 +8,17 @@ import { Sheet } from './Sheet';
 /**
  * A Sheet with FormActions in its footer, which asks before an edited form is dismissed.
  * Props other than Sheet's go to FormActions. The caller closes it after a successful save.
+ * `hasUnsavedChanges` overrides the form's `isDirty`.
  */
-export function FormSheet({ visible, onDismiss, title, subtitle, children, ...actionProps }) {
+export function FormSheet({
+  visible,
+  onDismiss,
+  title,
+  subtitle,
+  hasUnsavedChanges,
+  children,
+  ...actionProps
+}) {
   const { form } = actionProps;
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -24,7 +33,7 @@ export function FormSheet({ visible, onDismiss, title, subtitle, children, ...ac
     <>
       <Sheet
         visible={visible}
-        onDismiss={isDirty ? () => setIsConfirmingDiscard(true) : discardChanges}
+        onDismiss={(hasUnsavedChanges ?? isDirty) ? () => setIsConfirmingDiscard(true) : discardChanges}
         title={title}
         subtitle={subtitle}
         footer={<FormActions {...actionProps} />}

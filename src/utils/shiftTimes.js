@@ -32,7 +32,7 @@ function describeSkippedTime(localDate, localTime) {
  * @param {{ date: string, startTime: string, endTime: string }} values
  * @param {string} timeZone
  * @param {object} [savedShift] The shift being edited, whose unedited instants are kept.
- * @returns {{ start: string, end: string } | { error: { field: string, message: string } }}
+ * @returns {{ start: string, end: string } | { errorMessage: string }}
  */
 export function resolveShiftTimes(values, timeZone, savedShift) {
   const savedValues = savedShift && getShiftTimeValues(savedShift, timeZone);
@@ -43,22 +43,22 @@ export function resolveShiftTimes(values, timeZone, savedShift) {
   const { date, startTime, endTime } = values;
   const start = resolveInstant(date, startTime, savedShift?.start, timeZone);
   if (!start) {
-    return { error: { field: 'startTime', message: describeSkippedTime(date, startTime) } };
+    return { errorMessage: describeSkippedTime(date, startTime) };
   }
 
   const endDate = endTime > startTime ? date : addLocalDays(date, 1);
   const end = resolveInstant(endDate, endTime, savedShift?.end, timeZone);
   if (!end) {
-    return { error: { field: 'endTime', message: describeSkippedTime(endDate, endTime) } };
+    return { errorMessage: describeSkippedTime(endDate, endTime) };
   }
 
   const durationMinutes = getMinutesBetween(start, end);
   if (durationMinutes <= 0) {
-    return { error: { field: 'endTime', message: 'The end must be after the start.' } };
+    return { errorMessage: 'The end must be after the start.' };
   }
   if (durationMinutes > minutesInDay) {
-    const message = `A shift can last up to 24 h. This one is ${formatDuration(durationMinutes)}, because the clocks go back.`;
-    return { error: { field: 'endTime', message } };
+    const errorMessage = `A shift can last up to 24 h. This one is ${formatDuration(durationMinutes)}, because the clocks go back.`;
+    return { errorMessage };
   }
   return { start, end };
 }

@@ -9,5 +9,7 @@ export const rosterScreens = [
     name: 'ShiftEditor',
     roles: ['coordinator'],
     getComponent: () => require('../../screens/coordinator/ShiftEditorScreen').ShiftEditorScreen,
+    // An alert for another shift then opens above an edited form instead of replacing it.
+    getId: ({ params }) => params?.shiftId ?? 'new',
   },
 ];

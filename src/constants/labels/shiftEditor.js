@@ -1,0 +1,21 @@
+/** Indexed by ISO weekday minus one. */
+export const WEEKDAYS = [
+  { value: 1, label: 'Monday', shortLabel: 'Mon' },
+  { value: 2, label: 'Tuesday', shortLabel: 'Tue' },
+  { value: 3, label: 'Wednesday', shortLabel: 'Wed' },
+  { value: 4, label: 'Thursday', shortLabel: 'Thu' },
+  { value: 5, label: 'Friday', shortLabel: 'Fri' },
+  { value: 6, label: 'Saturday', shortLabel: 'Sat' },
+  { value: 7, label: 'Sunday', shortLabel: 'Sun' },
+];
+
+/** Indexed by `intervalWeeks`. */
+export const REPEAT_OPTIONS = [
+  { value: 0, label: 'Once' },
+  { value: 1, label: 'Weekly' },
+  { value: 2, label: 'Fortnightly' },
+];
+
+export const SERIES_SCOPE_LABELS = { single: 'This shift', following: 'This and following' };
+
+export const KEPT_SHIFTS_HINT = 'Shifts that have started, or were changed on their own, stay as they are.';

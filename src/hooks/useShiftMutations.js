@@ -1,0 +1,81 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '../contexts/ServicesContext';
+import { cancelShift, createShift, deleteShift, updateShift } from '../services/api/shifts';
+import {
+  cancelShiftSeries,
+  createShiftSeries,
+  extendShiftSeries,
+  updateShiftSeries,
+} from '../services/api/shiftSeries';
+import { writeShiftToCache } from './useShifts';
+
+const AFFECTED_RESOURCES = ['shifts', 'cover', 'timesheets'];
+
+/** `sendChange` resolves to `{ shift }` for one shift, or to `{ seriesResult }` for several. */
+function useShiftMutation(sendChange) {
+  const { httpClient } = useServices();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (variables) => sendChange(httpClient, variables),
+    onSuccess({ shift }) {
+      if (shift) {
+        writeShiftToCache(queryClient, shift);
+      }
+    },
+    // A refusal also refetches, since it often means that the cached shifts are out of date.
+    onSettled(_result, error) {
+      if (!error?.isRetryable) {
+        AFFECTED_RESOURCES.forEach((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
+      }
+    },
+  });
+}
+
+/** Creates one shift from `fields`, or a series when `recurrence` is given. */
+export function useCreateShift() {
+  return useShiftMutation(async (httpClient, { fields, recurrence }) => {
+    if (recurrence) {
+      return { seriesResult: await createShiftSeries(httpClient, { ...fields, ...recurrence }) };
+    }
+    return { shift: await createShift(httpClient, fields) };
+  });
+}
+
+/** Applies `changes` to the shift, and to the rest of its series when `scope` is 'following'. */
+export function useUpdateShift({ id, seriesId, version }) {
+  return useShiftMutation(async (httpClient, { changes, scope }) => {
+    if (scope === 'following') {
+      return {
+        seriesResult: await updateShiftSeries(httpClient, seriesId, { ...changes, version, fromShiftId: id }),
+      };
+    }
+    return { shift: await updateShift(httpClient, id, { ...changes, version }) };
+  });
+}
+
+/** Cancels the shift, and the rest of its series when `scope` is 'following'. */
+export function useCancelShift({ id, seriesId }) {
+  return useShiftMutation(async (httpClient, { requestedBy, scope }) => {
+    if (scope === 'following') {
+      return {
+        seriesResult: await cancelShiftSeries(httpClient, seriesId, { requestedBy, fromShiftId: id }),
+      };
+    }
+    return { shift: await cancelShift(httpClient, id, { requestedBy }) };
+  });
+}
+
+export function useDeleteShift(shiftId) {
+  return useShiftMutation(async (httpClient) => {
+    await deleteShift(httpClient, shiftId);
+    return {};
+  });
+}
+
+export function useExtendShiftSeries(seriesId) {
+  return useShiftMutation(async (httpClient, { untilDate }) => ({
+    seriesResult: await extendShiftSeries(httpClient, seriesId, { untilDate }),
+  }));
+}
