@@ -29,3 +29,18 @@ export function getRecurrenceIssue({ date, weekdays, untilDate }) {
   }
   return null;
 }
+
+/** Returns the end dates that `series` can be extended to, or null when it already runs to the latest one. */
+export function getExtensionDates(series, today) {
+  const minimumDate = series.untilDate < today ? today : addLocalDays(series.untilDate, 1);
+  const maximumDate = getLatestUntilDate(today);
+  if (minimumDate > maximumDate) {
+    return null;
+  }
+  const suggestedDate = getSuggestedUntilDate(minimumDate);
+  return {
+    minimumDate,
+    maximumDate,
+    suggestedDate: suggestedDate < maximumDate ? suggestedDate : maximumDate,
+  };
+}

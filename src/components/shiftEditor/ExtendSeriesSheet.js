@@ -1,18 +1,12 @@
 import { useForm } from 'react-hook-form';
 
 import { DateField, FormSheet, useSnackbar } from '..';
-import { useServices } from '../../contexts/ServicesContext';
 import { useExtendShiftSeries } from '../../hooks/useShiftMutations';
-import { useTimeZone } from '../../hooks/useTimeZone';
-import { getLocalDate } from '../../utils/dateTime';
 import { formatDate } from '../../utils/dateTimeFormat';
 import { formatRecurrence, formatShiftResult } from '../../utils/shiftEditorText';
-import { getExtensionDates } from '../../utils/shiftRecurrence';
 
-export function ExtendSeriesSheet({ series, onDismiss }) {
+export function ExtendSeriesSheet({ series, minimumDate, maximumDate, suggestedDate, onDismiss }) {
   const showSnackbar = useSnackbar();
-  const today = getLocalDate(useServices().clock.getCurrentTime(), useTimeZone());
-  const { minimumDate, maximumDate, suggestedDate } = getExtensionDates(series, today);
   const form = useForm({ defaultValues: { untilDate: suggestedDate } });
   const extension = useExtendShiftSeries(series.id);
 

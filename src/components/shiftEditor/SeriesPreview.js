@@ -8,7 +8,7 @@ import { useSeriesPreview } from '../../hooks/useSeriesPreview';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getLocalDate } from '../../utils/dateTime';
 import { formatDate, formatTimeRange } from '../../utils/dateTimeFormat';
-import { formatReason } from '../../utils/eligibilityText';
+import { formatIneligibility } from '../../utils/eligibilityText';
 import { formatCount } from '../../utils/text';
 
 const COLLAPSED_OCCURRENCE_COUNT = 3;
@@ -74,7 +74,7 @@ export function SeriesPreview({ request }) {
         icon="account-question"
         title={`${preview.unfilledOccurrences.length} will be left unfilled`}
         occurrences={preview.unfilledOccurrences}
-        describeOccurrence={({ reasons }, timeZone) => formatReason(reasons[0], timeZone)}
+        describeOccurrence={({ reasons }, timeZone) => formatIneligibility(reasons[0], timeZone)}
       />
       <OccurrenceNotice
         icon="clock-alert-outline"

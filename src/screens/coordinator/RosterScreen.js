@@ -35,26 +35,30 @@ export function RosterScreen({ navigation, route }) {
   const [statuses, setStatuses] = useState([]);
   const [searchText, setSearchText] = useState('');
   const [openCell, setOpenCell] = useState(null);
-  const { query, weekShifts, days, rows, refetchWeek } = useRosterWeek({ weekStart: getWeekStart(date), view, statuses, searchText, now });
+  const { query, weekShifts, days, rows, refetchWeek } = useRosterWeek({
+    weekStart: getWeekStart(date),
+    view,
+    statuses,
+    searchText,
+    now,
+  });
   const openRow = openCell && rows.find((row) => row.personId === openCell.personId);
 
-  const openShift = useCallback(
-    (shift) => {
+  const openEditor = useCallback(
+    (params) => {
       setOpenCell(null);
-      navigation.navigate('ShiftEditor', { shiftId: shift.id });
+      navigation.navigate('ShiftEditor', { ...params, isFromRoster: true });
     },
     [navigation],
   );
-
+  const openShift = useCallback((shift) => openEditor({ shiftId: shift.id }), [openEditor]);
   const addShift = useCallback(
     ({ personId }, dayIndex) => {
       const person = view === 'worker' ? { workerId: personId } : { participantId: personId };
-      setOpenCell(null);
-      navigation.navigate('ShiftEditor', { date: days[dayIndex].date, ...person });
+      openEditor({ date: days[dayIndex].date, ...person });
     },
-    [days, navigation, view],
+    [days, openEditor, view],
   );
-
   const handlePressCell = useCallback(
     (row, dayIndex) => {
       const shifts = row.shiftsByDay[dayIndex];
@@ -69,7 +73,7 @@ export function RosterScreen({ navigation, route }) {
     [addShift, openShift],
   );
 
-  const createShift = () => navigation.navigate('ShiftEditor', { date });
+  const createShift = () => openEditor({ date });
   const dayListProps = { view, now, onOpenShift: openShift, onAddShift: addShift };
 
   function renderRow({ item: row }) {
@@ -80,7 +84,9 @@ export function RosterScreen({ navigation, route }) {
     );
   }
 
-  const viewControl = <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />;
+  const viewControl = (
+    <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+  );
   const navigator = (
     <RosterNavigator
       unit={isDayList ? 'day' : 'week'}
