@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rosella.models.base import OrganisationRecord
@@ -29,18 +29,31 @@ class Unavailability(OrganisationRecord):
     worker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     reason: Mapped[UnavailabilityReason]
     note: Mapped[str]
+    # True when time off released the shift, and false for a Can't attend report.
+    is_time_off: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]
 
     shift: Mapped[Shift] = relationship()
     worker: Mapped[User] = relationship()
 
+    @property
+    def worker_name(self) -> str:
+        return self.worker.name
+
 
 class CoverOffer(OrganisationRecord):
     __tablename__ = "cover_offers"
-    __table_args__ = (Index(None, "worker_id", "sent_at"), Index(None, "status", "shift_id"))
+    __table_args__ = (
+        Index(None, "worker_id", "end"),
+        Index(None, "shift_id", "worker_id"),
+        Index(None, "status", "shift_id"),
+    )
 
-    shift_id: Mapped[str] = mapped_column(ForeignKey("shifts.id"), index=True)
+    shift_id: Mapped[str] = mapped_column(ForeignKey("shifts.id"))
     worker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    # The shift's times when the offer was sent. A response applies only to these times.
+    start: Mapped[datetime]
+    end: Mapped[datetime]
     status: Mapped[OfferStatus]
     sent_at: Mapped[datetime]
     responded_at: Mapped[datetime | None]
@@ -53,7 +66,7 @@ class TimeOff(OrganisationRecord):
     """Inclusive local dates on which a worker is not available."""
 
     __tablename__ = "time_off"
-    __table_args__ = (Index(None, "worker_id", "to_date"),)
+    __table_args__ = (Index(None, "worker_id", "to_date"), Index(None, "org_id", "to_date"))
 
     worker_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     from_date: Mapped[date]
@@ -62,3 +75,7 @@ class TimeOff(OrganisationRecord):
     created_at: Mapped[datetime]
 
     worker: Mapped[User] = relationship()
+
+    @property
+    def worker_name(self) -> str:
+        return self.worker.name
