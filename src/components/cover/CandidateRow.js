@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Button, Icon, Row, Tag, Text, Touchable } from '..';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePhoneCall } from '../../hooks/usePhoneCall';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { formatCandidateFigures } from '../../utils/coverText';
+import { describeAwardWarning, formatIneligibility } from '../../utils/eligibilityText';
+
+function listTags({ offerStatus, hasReportedUnavailable, warnings }) {
+  return [
+    hasReportedUnavailable && { label: 'Can’t attend', icon: 'account-alert', tone: 'danger' },
+    offerStatus === 'pending' && { label: 'Waiting', icon: 'send-outline', tone: 'info' },
+    offerStatus === 'declined' && { label: 'Declined', icon: 'close' },
+    ...warnings.map((warning) => ({
+      label: describeAwardWarning(warning).label,
+      icon: 'alert-outline',
+      tone: 'warning',
+    })),
+  ].filter(Boolean);
+}
+
+/** A worker with their figures, or the reasons that they are ineligible. Pressing the name calls them. */
+export function CandidateRow({ candidate, shift, now, onAssign }) {
+  const { name, phone, reasons } = candidate;
+  const timeZone = useTimeZone();
+  const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
+  const callPhone = usePhoneCall();
+  const isEligible = reasons.length === 0;
+  const description = isEligible
+    ? formatCandidateFigures(candidate, shift, now, timeZone)
+    : reasons.map((reason) => formatIneligibility(reason, timeZone)).join('\n');
+  const tags = listTags(candidate);
+  const summary = (
+    <Row gap="md">
+      {!isLargeText && <Avatar name={name} tone={isEligible ? undefined : 'neutral'} />}
+      <View style={styles.text}>
+        <Row gap="xs">
+          <Text variant="bodyLargeStrong" style={styles.name}>
+            {name}
+          </Text>
+          {phone && <Icon name="phone-outline" size={16} tone="primary" />}
+        </Row>
+        <Text variant="caption" tone="secondary">
+          {description}
+        </Text>
+        {tags.length > 0 && (
+          <Row wrap gap="xs" style={styles.tags}>
+            {tags.map((tag) => (
+              <Tag key={tag.label} {...tag} />
+            ))}
+          </Row>
+        )}
+      </View>
+    </Row>
+  );
+
+  return (
+    <Row gap="xs">
+      {phone ? (
+        <Touchable
+          aria-label={[`Call ${name}`, description, ...tags.map(({ label }) => label)].join('. ')}
+          onPress={() => callPhone(phone)}
+          style={styles.summary}
+        >
+          {summary}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.summary}>
+          {summary}
+        </View>
+      )}
+      {isEligible && (
+        <Button
+          variant="text"
+          label="Assign"
+          aria-label={`Assign ${name}`}
+          disabled={!isOnline}
+          onPress={() => onAssign(candidate)}
+          style={styles.assignButton}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, paddingVertical: SPACING.md, borderRadius: RADIUS.input },
+  text: { flex: 1 },
+  name: { flexShrink: 1 },
+  tags: { marginTop: SPACING.xs },
+  assignButton: { marginRight: -SPACING.sm },
+});

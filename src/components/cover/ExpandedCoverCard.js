@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card, IconRow, QueryState, Row, Skeleton, SkeletonGroup, Text, Touchable } from '..';
+import { INELIGIBILITY_ICONS, UNAVAILABILITY_REASON_DISPLAY } from '../../constants/labels/cover';
+import { RADIUS, SIZE, SPACING } from '../../constants/theme';
+import { useCandidates } from '../../hooks/useCover';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { formatUnavailability } from '../../utils/coverText';
+import { formatShiftTimes } from '../../utils/dateTimeFormat';
+import { AssignSection } from './AssignSection';
+import { OfferSection } from './OfferSection';
+import { StartsInTag } from './StartsInTag';
+
+/** A shift with both paths to cover. With `onCollapse`, its heading is a button. */
+export function ExpandedCoverCard({ shift, now, onCollapse }) {
+  const candidatesQuery = useCandidates(shift.id);
+  const heading = <ShiftHeading shift={shift} now={now} />;
+
+  return (
+    <Card featured style={styles.card}>
+      {onCollapse ? (
+        <Touchable aria-expanded onPress={onCollapse}>
+          {heading}
+        </Touchable>
+      ) : (
+        heading
+      )}
+      <VacancyCause unavailability={shift.unavailability} />
+      <QueryState compact query={candidatesQuery} skeleton={<CandidatesSkeleton />}>
+        {(candidates) => (
+          <>
+            <OfferSection shift={shift} candidates={candidates} />
+            <AssignSection shift={shift} candidates={candidates} now={now} />
+          </>
+        )}
+      </QueryState>
+    </Card>
+  );
+}
+
+function ShiftHeading({ shift, now }) {
+  const timeZone = useTimeZone();
+
+  return (
+    <Row spread wrap>
+      <View style={styles.summary}>
+        <Text variant="featured" tone="primary">
+          {shift.participantName}
+        </Text>
+        <Text variant="bodyStrong" tabular>
+          {formatShiftTimes(shift, now, timeZone)}
+        </Text>
+      </View>
+      <StartsInTag start={shift.start} now={now} urgentTone="danger" />
+    </Row>
+  );
+}
+
+function VacancyCause({ unavailability }) {
+  if (!unavailability) {
+    return <IconRow icon="account-question-outline">No worker is rostered</IconRow>;
+  }
+  const { isTimeOff, reason, note } = unavailability;
+  return (
+    <>
+      <IconRow icon={isTimeOff ? INELIGIBILITY_ICONS.time_off : UNAVAILABILITY_REASON_DISPLAY[reason].icon}>
+        {formatUnavailability(unavailability)}
+      </IconRow>
+      {note !== '' && (
+        <IconRow icon="message-text-outline" tone="secondary">
+          {note}
+        </IconRow>
+      )}
+    </>
+  );
+}
+
+function CandidatesSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton height={SIZE.button} radius={RADIUS.round} />
+      {['60%', '45%', '55%'].map((width) => (
+        <Row key={width} gap="md">
+          <Skeleton width={40} height={40} radius={RADIUS.round} />
+          <Skeleton width={width} />
+        </Row>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.sm },
+  summary: { flexShrink: 1 },
+  skeleton: { gap: SPACING.xl, paddingBottom: SPACING.lg },
+});

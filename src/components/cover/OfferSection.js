@@ -1,0 +1,58 @@
+import { Button, IconRow, Notice, SaveNotice, useSnackbar } from '..';
+import { useSendOffers } from '../../hooks/useCover';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatNames } from '../../utils/coverText';
+import { formatCount } from '../../utils/text';
+
+/** Shows who is waiting and who declined, and offers the shift to the other available workers. */
+export function OfferSection({ shift, candidates }) {
+  const isOnline = useIsOnline();
+  const showSnackbar = useSnackbar();
+  const {
+    mutate: sendOffers,
+    isPending,
+    error,
+  } = useSendOffers(shift, {
+    onSuccess: (offers) =>
+      showSnackbar(
+        offers.length > 0 ? `Offered to ${formatCount(offers.length, 'worker')}` : 'Nobody else is available',
+      ),
+  });
+  const waitingWorkers = candidates.filter(({ offerStatus }) => offerStatus === 'pending');
+  const declinedWorkers = candidates.filter(({ offerStatus }) => offerStatus === 'declined');
+  const recipients = candidates.filter(({ isOfferable }) => isOfferable);
+  const hasNewRecipient = recipients.some(({ offerStatus }) => offerStatus === null);
+
+  return (
+    <>
+      {declinedWorkers.length > 0 && (
+        <IconRow icon="account-cancel-outline">{`Declined: ${formatNames(declinedWorkers)}`}</IconRow>
+      )}
+      {waitingWorkers.length > 0 && (
+        <Notice
+          icon="send-outline"
+          title={`Waiting for ${formatCount(waitingWorkers.length, 'worker')}`}
+          message={formatNames(waitingWorkers)}
+        />
+      )}
+      {waitingWorkers.length === 0 && recipients.length === 0 && (
+        <Notice
+          tone="warning"
+          title="Nobody is available"
+          message="See all workers for the reasons, or open the shift to change its times."
+        />
+      )}
+      <SaveNotice error={error} errorTitle="Offers not sent" onRetry={() => sendOffers()} />
+      {recipients.length > 0 && (hasNewRecipient || waitingWorkers.length === 0) && (
+        <Button
+          icon="send-outline"
+          variant={hasNewRecipient ? 'filled' : 'outlined'}
+          label={`${hasNewRecipient ? 'Offer to available' : 'Offer again'} (${recipients.length})`}
+          loading={isPending}
+          disabled={!isOnline}
+          onPress={() => sendOffers()}
+        />
+      )}
+    </>
+  );
+}
