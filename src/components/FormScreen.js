@@ -21,6 +21,7 @@ import { BackButton } from './ScreenHeader';
  * @param {() => void} [props.onSaved] Replaces going back once `isSaved` is true.
  * @param {boolean} [props.hasUnsavedChanges] Overrides the form's `isDirty`.
  * @param {() => void} [props.onDiscard] Called when the user confirms leaving without saving.
+ * @param {object} [props.leaveDialog] ConfirmDialog props that replace the wording of the confirmation.
  */
 export function FormScreen({
   title,
@@ -31,6 +32,7 @@ export function FormScreen({
   onSaved,
   hasUnsavedChanges,
   onDiscard,
+  leaveDialog,
   children,
   ...actionProps
 }) {
@@ -64,6 +66,7 @@ export function FormScreen({
     >
       {children}
       <DiscardDialog
+        {...leaveDialog}
         visible={blockedAction !== null}
         onConfirm={discardChanges}
         onDismiss={() => setBlockedAction(null)}
