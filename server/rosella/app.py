@@ -4,7 +4,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from rosella.alerts.routes import blueprint as alerts_blueprint
 from rosella.auth.routes import blueprint as auth_blueprint
-from rosella.auth.sockets import SocketAsyncMode, init_sockets
+from rosella.auth.sockets import init_sockets
 from rosella.backups import backup_command, restore_command
 from rosella.case_notes.routes import blueprint as case_notes_blueprint
 from rosella.clock import Clock, read_system_clock
@@ -53,7 +53,7 @@ BLUEPRINTS = [
 
 
 def create_app(
-    settings: Settings, *, clock: Clock = read_system_clock, socket_async_mode: SocketAsyncMode = "threading"
+    settings: Settings, *, clock: Clock = read_system_clock, is_socket_process: bool = False
 ) -> TransactionalApp:
     app = TransactionalApp(
         "rosella",
@@ -70,7 +70,7 @@ def create_app(
     init_task_queue(app, settings, periodic_task=run_periodic_task)
     init_mail(app, settings)
     init_rate_limits(app, settings)
-    init_sockets(app, settings, socket_async_mode)
+    init_sockets(app, settings, is_socket_process=is_socket_process)
     init_openapi(app)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:

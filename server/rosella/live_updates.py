@@ -9,6 +9,8 @@ from sqlalchemy import select
 from rosella.database import db, run_after_commit
 from rosella.models.user import Role, User
 
+SOCKET_CHANNEL = "rosella-sockets"
+
 ChangeType = Literal[
     "alert",
     "shift",
@@ -30,6 +32,15 @@ def get_user_room(user_id: str) -> str:
 def list_coordinator_ids(org_id: str) -> list[str]:
     statement = select(User.id).where(User.org_id == org_id, User.role == Role.COORDINATOR, User.active)
     return list(db.session.scalars(statement))
+
+
+def is_socket_process_subscribed() -> bool:
+    """Return whether an event can reach sockets. Redis drops a message that has no subscriber."""
+    redis = current_app.extensions.get("redis")
+    if redis is None:
+        return True
+    ((_channel, subscriber_count),) = redis.pubsub_numsub(SOCKET_CHANNEL)
+    return bool(subscriber_count)
 
 
 def emit_change(change_type: ChangeType, record_id: str, user_ids: Iterable[str]) -> None:

@@ -5,4 +5,4 @@ from rosella.request_logging import configure_json_logging
 from rosella.settings import load_settings
 
 configure_json_logging()
-app = create_app(load_settings(), socket_async_mode="gevent")
+app = create_app(load_settings(), is_socket_process=True)

@@ -2,10 +2,10 @@
 
 import logging
 import threading
-from typing import Literal
 
 from flask import Flask, request
 from flask_socketio import SocketIO, join_room
+from redis import Redis
 from socketio import RedisManager
 from sqlalchemy.exc import OperationalError
 
@@ -13,7 +13,7 @@ from rosella.auth.sessions import authenticate_token, select_valid_sessions
 from rosella.clock import get_current_time
 from rosella.database import db
 from rosella.errors import UnauthenticatedError
-from rosella.live_updates import get_user_room
+from rosella.live_updates import SOCKET_CHANNEL, get_user_room
 from rosella.models.credentials import UserSession
 from rosella.settings import Settings
 from rosella.task_queue import REDIS_TIMEOUT_SECONDS
@@ -22,8 +22,6 @@ logger = logging.getLogger(__name__)
 
 SESSION_CHECK_INTERVAL_SECONDS = 0.5
 MAX_MESSAGE_BYTES = 4096
-
-SocketAsyncMode = Literal["threading", "gevent"]
 
 
 class SocketAuthenticator:
@@ -88,15 +86,29 @@ def get_socket_id() -> str:
     return str(request.sid)  # type: ignore[attr-defined]
 
 
-def init_sockets(app: Flask, settings: Settings, async_mode: SocketAsyncMode) -> None:
+def create_redis_manager(app: Flask, redis_url: str, *, serves_sockets: bool) -> RedisManager:
+    connect_options = {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS}
+    app.extensions["redis"] = Redis.from_url(
+        redis_url, socket_timeout=REDIS_TIMEOUT_SECONDS, **connect_options
+    )
+    # A subscriber waits for messages indefinitely. A publisher must not hold up its request.
+    read_timeout = None if serves_sockets else REDIS_TIMEOUT_SECONDS
+    return RedisManager(
+        redis_url,
+        channel=SOCKET_CHANNEL,
+        write_only=not serves_sockets,
+        redis_options={"socket_timeout": read_timeout, **connect_options},
+    )
+
+
+def init_sockets(app: Flask, settings: Settings, *, is_socket_process: bool) -> None:
+    """With Redis, only the socket process serves sockets, and other processes publish to it."""
     client_manager = None
     if settings.redis_url:
-        client_manager = RedisManager(
-            str(settings.redis_url), redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS}
-        )
+        client_manager = create_redis_manager(app, str(settings.redis_url), serves_sockets=is_socket_process)
     socketio = SocketIO(
         app,
-        async_mode=async_mode,
+        async_mode="gevent" if is_socket_process else "threading",
         client_manager=client_manager,
         transports=["websocket"],
         max_http_buffer_size=MAX_MESSAGE_BYTES,
@@ -106,3 +118,7 @@ def init_sockets(app: Flask, settings: Settings, async_mode: SocketAsyncMode) ->
     authenticator = SocketAuthenticator(app, socketio)
     socketio.on_event("connect", authenticator.handle_connect)
     socketio.on_event("disconnect", authenticator.handle_disconnect)
+    if is_socket_process:
+        # python-socketio subscribes on the first connection, but `is_socket_process_subscribed` needs it now.
+        socketio.server.manager_initialized = True
+        socketio.server.manager.initialize()

@@ -2,11 +2,20 @@
 
 import os
 import shutil
+from pathlib import Path
 
 import pytest
 
 from dev.production.stack import ProductionStack
 from tests.integration.clients import create_coordinator, create_worker
+
+
+@pytest.hookimpl(tryfirst=True)
+def pytest_collection_modifyitems(items):
+    """Keep these tests on one xdist worker, so that the stack starts once."""
+    for item in items:
+        if item.path.parent == Path(__file__).parent:
+            item.add_marker(pytest.mark.xdist_group("production_stack"))
 
 
 def require_program(name):
