@@ -31,6 +31,7 @@ const ACTION_CREATORS = {
     correction_requested: openTimesheetEntry,
     incident_submitted: openIncident,
     incident_status_changed: openIncident,
+    incident_update_added: openIncident,
     incident_deadline: openIncident,
     activation_requested: openUser,
     screening_expiring: openUser,

@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
 import { useMarkAlertsRead } from '../../hooks/useAlerts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -19,7 +22,7 @@ export function UnreadAlertsToolbar({ unreadCount }) {
   }
 
   return (
-    <Row spread wrap>
+    <Row spread wrap style={styles.toolbar}>
       <Text tone="secondary">{unreadCount > 0 ? `${unreadCount} unread` : 'You’re all caught up'}</Text>
       <Button
         variant="text"
@@ -32,3 +35,8 @@ export function UnreadAlertsToolbar({ unreadCount }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target already separates it from the first heading.
+  toolbar: { marginBottom: -SPACING.md },
+});

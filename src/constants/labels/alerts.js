@@ -16,6 +16,7 @@ export const ALERT_KIND_DISPLAY = {
   correction_declined: { icon: 'clock-remove', tone: 'neutral' },
   incident_submitted: { icon: 'shield-alert', tone: 'danger' },
   incident_status_changed: { icon: 'shield-check', tone: 'info' },
+  incident_update_added: { icon: 'shield-edit', tone: 'info' },
   incident_deadline: { icon: 'timer-alert', tone: 'danger' },
   activation_requested: { icon: 'account-plus', tone: 'info' },
   screening_expiring: { icon: 'card-account-details', tone: 'warning' },
@@ -25,6 +26,6 @@ export const ALERT_KIND_DISPLAY = {
 export const UNKNOWN_ALERT_KIND_DISPLAY = { icon: 'bell', tone: 'neutral' };
 
 export const NOTIFICATION_PURPOSE_BY_ROLE = {
-  worker: 'Get a reminder 30 minutes before each shift, and another when it’s time to clock out.',
+  worker: 'Get a reminder 30 minutes before each shift, and one to clock out.',
   coordinator: 'See sick calls, late clock-ins and incidents as they come in while Rosella is open.',
 };
