@@ -74,8 +74,9 @@ class IncidentPhoto(OrganisationRecord):
 
     incident_id: Mapped[str] = mapped_column(ForeignKey("incidents.id"), index=True)
     uploaded_by: Mapped[str] = mapped_column(ForeignKey("users.id"))
-    # The download name. The paths on disk come from `storage_key`, which the server generates.
+    # The download name only.
     file_name: Mapped[str]
+    # Names the files on disk, and sorts by upload time.
     storage_key: Mapped[str]
     created_at: Mapped[datetime]
 
