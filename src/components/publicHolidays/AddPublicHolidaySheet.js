@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { DateField, FormSheet, TextField } from '..';
+import { useAddPublicHoliday } from '../../hooks/usePublicHolidays';
+import { zAddPublicHolidayRequest } from '../../services/api/generated/schemas';
+
+const { date, name } = zAddPublicHolidayRequest.shape;
+const FIELD_MESSAGES = {
+  date: 'Choose the date.',
+  name: `Enter a name of up to ${name.maxLength} characters.`,
+};
+const resolver = zodResolver(z.object({ date, name: z.string().trim().pipe(name) }), {
+  error: ({ path }) => FIELD_MESSAGES[path[0]],
+});
+
+export function AddPublicHolidaySheet({ onDismiss, onAdded }) {
+  const addHoliday = useAddPublicHoliday();
+  const form = useForm({ resolver, defaultValues: { date: null, name: '' } });
+
+  return (
+    <FormSheet
+      visible
+      title="Add a public holiday"
+      subtitle="For a local day, such as a show day."
+      onDismiss={onDismiss}
+      form={form}
+      onSubmit={(values) => addHoliday.mutate(values, { onSuccess: onAdded })}
+      submitLabel="Add holiday"
+      isSaving={addHoliday.isPending}
+      error={addHoliday.error}
+    >
+      <DateField required control={form.control} name="date" label="Date" />
+      <TextField
+        required
+        control={form.control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  ChoiceChips,
+  EmptyState,
+  Fab,
+  QueryList,
+  Screen,
+  SectionTitle,
+  SkeletonCards,
+} from '../../components';
+import { IncidentCard } from '../../components/incidents/IncidentCard';
+import { IncidentRegisterSheet } from '../../components/incidents/IncidentRegisterSheet';
+import { UnsentIncidentCard } from '../../components/incidents/UnsentIncidentCard';
+import { INCIDENT_STATUS_DISPLAY, listOptions } from '../../constants/labels/incidents';
+import { SPACING } from '../../constants/theme';
+import { useIncidents, useOutstandingIncidents } from '../../hooks/useIncidents';
+import { CoordinatorHeader } from '../../navigation/CoordinatorHeader';
+import { buildIncidentRows } from '../../utils/incidentRows';
+
+const STATUS_OPTIONS = [
+  { value: undefined, label: 'All' },
+  ...listOptions(INCIDENT_STATUS_DISPLAY).map(({ value, label }) => ({ value, label })),
+];
+const EMPTY_TITLE_BY_STATUS = {
+  submitted: 'No new reports',
+  under_review: 'Nothing under review',
+  closed: 'No closed incidents',
+};
+
+export function IncidentsScreen({ navigation }) {
+  const [status, setStatus] = useState(undefined);
+  const [isExporting, setIsExporting] = useState(false);
+  const query = useIncidents({ status });
+  const outstandingQuery = useOutstandingIncidents();
+  const rows = buildIncidentRows({
+    incidents: query.data ?? [],
+    outstandingIncidents: outstandingQuery.data ?? [],
+    status,
+  });
+
+  function renderRow({ item: { incident, title }, index }) {
+    if (incident) {
+      return <IncidentCard incident={incident} />;
+    }
+    const exportButton = (
+      <Button
+        variant="text"
+        icon="export-variant"
+        label="Export register"
+        onPress={() => setIsExporting(true)}
+        style={styles.exportButton}
+      />
+    );
+    return index === 0 ? (
+      <SectionTitle title={title} trailing={exportButton} style={styles.firstTitle} />
+    ) : (
+      <SectionTitle title={title} style={styles.laterTitle} />
+    );
+  }
+
+  const empty = status ? (
+    <EmptyState
+      icon="filter-variant"
+      title={EMPTY_TITLE_BY_STATUS[status]}
+      action={{ label: 'Show all incidents', onPress: () => setStatus(undefined) }}
+    />
+  ) : (
+    <EmptyState
+      icon="shield-check-outline"
+      title="No incidents reported."
+      message="You’ll be alerted as soon as a worker reports one. Tap + to report one yourself."
+    />
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      header={<CoordinatorHeader title="Incidents" />}
+      toolbar={
+        <ChoiceChips scrollable label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+      }
+      fab={<Fab label="Report incident" onPress={() => navigation.navigate('IncidentForm', {})} />}
+    >
+      <QueryList
+        query={query}
+        items={rows}
+        renderItem={renderRow}
+        getItemType={({ incident }) => (incident ? 'incident' : 'title')}
+        header={<UnsentIncidentCard />}
+        skeleton={<SkeletonCards count={4} lineCount={4} />}
+        empty={empty}
+        onRefresh={() => Promise.all([query.refetch(), outstandingQuery.refetch()])}
+      />
+      {isExporting && <IncidentRegisterSheet onDismiss={() => setIsExporting(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  firstTitle: { marginTop: 0 },
+  laterTitle: { marginVertical: SPACING.sm },
+  exportButton: { paddingHorizontal: SPACING.xs },
+});

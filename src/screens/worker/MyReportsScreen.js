@@ -1,0 +1,31 @@
+import { EmptyState, Fab, QueryList, Screen, SkeletonCards } from '../../components';
+import { IncidentCard } from '../../components/incidents/IncidentCard';
+import { UnsentIncidentCard } from '../../components/incidents/UnsentIncidentCard';
+import { useIncidents } from '../../hooks/useIncidents';
+
+export function MyReportsScreen({ navigation }) {
+  const query = useIncidents();
+
+  return (
+    <Screen
+      scrollable={false}
+      title="My reports"
+      fab={<Fab label="Report incident" onPress={() => navigation.navigate('IncidentForm', {})} />}
+    >
+      <QueryList
+        query={query}
+        items={query.data}
+        renderItem={({ item }) => <IncidentCard incident={item} />}
+        header={<UnsentIncidentCard />}
+        skeleton={<SkeletonCards count={4} lineCount={4} />}
+        empty={
+          <EmptyState
+            icon="shield-check-outline"
+            title="No incidents reported."
+            message="Reports you send appear here, with their progress. Tap + to report one."
+          />
+        }
+      />
+    </Screen>
+  );
+}
