@@ -1,0 +1,199 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildParticipant } from '../../../../jest/builders/participants';
+import { buildShift } from '../../../../jest/builders/shifts';
+import { toInstant, WORKER } from '../../../../jest/fixtures';
+import {
+  enterText,
+  pickDate,
+  pickTime,
+  pressCheckbox,
+  pressRadio,
+  selectOption,
+} from '../../../../jest/formActions';
+import { flushUpdates, pressButton, renderCoordinatorApp } from '../../../../jest/renderApp';
+
+const OLIVER = buildParticipant();
+const GRACE = buildParticipant({ id: 'grace', name: 'Grace Okafor', address: '8 Wattle Ave, Ashfield' });
+
+function renderNewShift({ date = '2027-03-08', ...options } = {}) {
+  const params = { date, workerId: WORKER.id, participantId: OLIVER.id, isFromRoster: true };
+  return renderCoordinatorApp({
+    participants: [GRACE, OLIVER],
+    route: { name: 'ShiftEditor', params },
+    ...options,
+  });
+}
+
+describe('fields', () => {
+  test('an empty roster cell presets its worker and date', async () => {
+    await renderCoordinatorApp({ participants: [OLIVER], shifts: [buildShift()] });
+
+    await pressButton('Mia Rossi, Wednesday 10 March: add a shift');
+
+    expect(screen.getByLabelText('Worker, Mia Rossi')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Date, Wednesday 10 March')).toBeOnTheScreen();
+  });
+
+  test('a participant is required', async () => {
+    await renderCoordinatorApp({ participants: [OLIVER], route: { name: 'ShiftEditor' } });
+
+    await pressButton('Save shift');
+
+    expect(screen.getByText('Choose a participant.')).toBeOnTheScreen();
+  });
+
+  test('the address follows the participant', async () => {
+    await renderNewShift();
+
+    await selectOption('Participant', /Grace Okafor/);
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('8 Wattle Ave, Ashfield');
+  });
+
+  test('a typed address outlives a change of participant', async () => {
+    await renderNewShift();
+    await enterText('Address', 'Ashfield Aquatic Centre');
+
+    await selectOption('Participant', /Grace Okafor/);
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('Ashfield Aquatic Centre');
+  });
+});
+
+describe('times', () => {
+  test('today is the organisation’s date', async () => {
+    const route = { name: 'ShiftEditor', params: { participantId: OLIVER.id } };
+    const { server } = await renderNewShift({ now: '2027-03-09 01:30', route });
+
+    await pressButton('Save shift');
+
+    expect(server.getRecords('shifts')[0].start).toBe('2027-03-08T22:00:00.000Z');
+  });
+
+  test('an overnight shift says that the clocks change', async () => {
+    await renderNewShift({ date: '2027-04-03' });
+
+    await pickTime('End', '06:00');
+
+    expect(screen.getByText('Clocks go back 1 h during this shift')).toBeOnTheScreen();
+  });
+
+  test('a start that does not exist blocks saving with the reason', async () => {
+    await renderNewShift({ date: '2027-10-03' });
+
+    await pickTime('Start', '02:30');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/02:30 doesn’t exist on 3 October/);
+    expect(screen.getByLabelText('Save shift')).toBeDisabled();
+  });
+});
+
+describe('saving', () => {
+  test('the roster moves to the saved shift’s week', async () => {
+    await renderNewShift({ date: '2027-03-17' });
+
+    await pressButton('Save shift');
+
+    expect(screen.getByLabelText(/^Mia Rossi, Wednesday 17 March: 09:00 to 13:00/)).toBeOnTheScreen();
+  });
+
+  test('two quick presses send one request', async () => {
+    const { server } = await renderNewShift();
+    server.setDelay(3000);
+
+    fireEvent.press(screen.getByLabelText('Save shift'));
+    await flushUpdates(() => fireEvent.press(screen.getByLabelText('Save shift')));
+
+    expect(server.getRecords('shifts')).toHaveLength(1);
+  });
+
+  test('Retry after a lost response repeats the request with the same id', async () => {
+    const { server } = await renderNewShift();
+    server.loseNextResponse();
+    await pressButton('Save shift');
+
+    await pressButton('Retry');
+
+    const [first, second] = server.requests.filter(
+      ({ method, path }) => method === 'POST' && path === '/shifts',
+    );
+    expect(first.body.id).toEqual(expect.any(String));
+    expect(second.body).toEqual(first.body);
+  });
+
+  test('offline, saving is disabled with the reason', async () => {
+    const app = await renderNewShift();
+
+    await app.setOffline(true);
+
+    expect(screen.getByText('You’re offline. Reconnect to save.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Save shift')).toBeDisabled();
+  });
+
+  test('Keep editing returns to the entered text', async () => {
+    await renderNewShift();
+    await enterText('Notes', 'Bring swimmers');
+    await pressButton('Close');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Bring swimmers');
+  });
+
+  test('Discard leaves an edited form', async () => {
+    await renderNewShift();
+    await enterText('Notes', 'Bring swimmers');
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    expect(screen.getByText('No shifts rostered yet')).toBeOnTheScreen();
+  });
+});
+
+describe('repeating', () => {
+  test('a series is created from the chosen interval, weekdays and end date', async () => {
+    const { server } = await renderNewShift();
+    await pressRadio('Fortnightly');
+    await pressCheckbox('Thursday');
+    await pickDate('Until', '2027-03-31');
+
+    await pressButton('Save shift');
+
+    expect(server.getRecords('shifts')[0].series).toMatchObject({
+      intervalWeeks: 2,
+      weekdays: [1, 4],
+      untilDate: '2027-03-31',
+    });
+  });
+
+  test('a series needs a weekday', async () => {
+    await renderNewShift();
+    await pressRadio('Weekly');
+    await pressCheckbox('Monday');
+
+    await pressButton('Save shift');
+
+    expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
+  });
+
+  test('a single weekday follows the date', async () => {
+    await renderNewShift();
+    await pressRadio('Weekly');
+
+    await pickDate('Date', '2027-03-12');
+
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Friday');
+  });
+
+  test('the preview lists an occurrence that daylight saving moves', async () => {
+    await renderNewShift({
+      movedOccurrences: [{ start: toInstant('2027-10-03 03:30'), end: toInstant('2027-10-03 07:30') }],
+    });
+
+    await pressRadio('Weekly');
+
+    expect(screen.getByText('03:30 – 07:30')).toBeOnTheScreen();
+  });
+});
