@@ -10,23 +10,29 @@ test('a deactivated worker is signed out without touching the app', async ({ org
   await expect(page.getByText('Welcome to Rosella')).toBeVisible();
 });
 
-test('an alert written while the socket is down appears when it reconnects', async ({
+test('an alert whose event was lost appears after the socket reconnects', async ({
   organisation,
   openApp,
 }) => {
   const worker = await organisation.addWorker();
-  let isSocketDown = true;
+  const connections = [];
   const page = await openApp(worker, {
     prepareContext: (context) =>
-      context.routeWebSocket(/socket\.io/, (socket) =>
-        isSocketDown ? socket.close() : socket.connectToServer(),
+      context.routeWebSocket(/socket\.io/, (pageSocket) =>
+        connections.push({ pageSocket, serverSocket: pageSocket.connectToServer() }),
       ),
   });
+  const participant = await organisation.addParticipant();
+  const alerts = page.getByRole('button', { name: 'Unread, New shift' });
   await openTab(page, 'Alerts');
   await expect(page.getByText('No alerts yet')).toBeVisible();
+  await organisation.addShift({ worker, participant });
+  await expect(alerts).toHaveCount(1);
 
-  await organisation.addShift({ worker, participant: await organisation.addParticipant() });
-  isSocketDown = false;
+  // The connection fails on the server's next message, which the app therefore never receives.
+  const [{ pageSocket, serverSocket }] = connections;
+  serverSocket.onMessage(() => pageSocket.close());
+  await organisation.addShift({ worker, participant, start: '2027-03-09 09:00', end: '2027-03-09 13:00' });
 
-  await expect(page.getByRole('button', { name: 'Unread, New shift' })).toBeVisible();
+  await expect(alerts).toHaveCount(2);
 });

@@ -40,9 +40,7 @@ const ACTION_CREATORS = {
   worker: {
     shift_assigned: openShiftDetail,
     shift_changed: openShiftDetail,
-    shift_missed: openShiftDetail,
     shift_reminder: openShiftDetail,
-    cover_filled: openShiftDetail,
     clock_out_overdue: openShiftDetail,
     cover_offer: selectTab('Offers'),
     timesheet_corrected: openTimesheetEntry,

@@ -52,7 +52,8 @@ export const files = {
    * @returns {Promise<import('react-native').ImageURISource>}
    */
   async getRemoteImageSource({ uri, headers }) {
-    return { uri, headers };
+    // Android's image cache is keyed by URI alone. `reload` makes the server check access on every load.
+    return { uri, headers, cache: 'reload' };
   },
 
   /** @param {LocalFile} localFile */

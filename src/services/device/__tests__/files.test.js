@@ -103,6 +103,12 @@ describe('deleteTemporaryFiles', () => {
   });
 });
 
+test('a remote image is requested with its headers and never from the cache', async () => {
+  const request = { uri: 'https://rosella.test/photos/1', headers: { Authorization: 'Bearer token-1' } };
+
+  expect(await files.getRemoteImageSource(request)).toEqual({ ...request, cache: 'reload' });
+});
+
 describe('imagePicker', () => {
   test('stores a photo where the system does not clear it', async () => {
     const persistedPhoto = JSON.parse(JSON.stringify(await choosePhoto()));
