@@ -1,0 +1,112 @@
+import pytest
+
+from tests.factories import create_other_coordinator, create_shift, create_user
+from tests.helpers import create_client
+from tests.timesheets.factories import (
+    FORTNIGHT,
+    build_times_body,
+    clock_shift,
+    create_entry,
+    get_timesheets,
+    list_values,
+    post_approval,
+    post_correction,
+    post_correction_request,
+    put_kilometres,
+    send_clock_event,
+)
+
+SHARED_ROUTES = [
+    "GET /timesheets",
+    "GET /timesheets/cancellations",
+    "GET /timesheets/{shift_id}/entries",
+    "GET /shifts/{shift_id}/history",
+    "PUT /timesheets/{shift_id}/kilometres",
+]
+WORKER_ROUTES = ["POST /timesheets/{shift_id}/correction-requests"]
+COORDINATOR_ROUTES = [
+    "GET /timesheets/export",
+    "GET /timesheets/payroll-export",
+    "GET /timesheets/supports-export",
+    "POST /timesheets/approvals",
+    "POST /timesheets/approvals/unflagged",
+    "POST /timesheets/approvals/{approval_id}/undo",
+    "POST /timesheets/{shift_id}/corrections",
+    "POST /timesheets/{shift_id}/clock-events/accept",
+    "POST /timesheets/{shift_id}/clock-events/dismiss",
+    "PUT /timesheets/{shift_id}/location",
+    "POST /correction-requests/{request_id}/accept",
+    "POST /correction-requests/{request_id}/decline",
+]
+
+
+@pytest.fixture
+def call_route(coordinator_client, worker_client, worker):
+    """Return a function that calls a route with the ids of `worker`'s records."""
+    shift = create_shift(worker)
+    event_ids = clock_shift(shift)
+    path_ids = {
+        "shift_id": shift.id,
+        "approval_id": post_approval(coordinator_client, shift).json["approvalId"],
+        "request_id": post_correction_request(worker_client, shift).json["correctionRequest"]["id"],
+    }
+    query = {**FORTNIGHT, "workerId": worker.id}
+    body = build_times_body(
+        **query,
+        shiftIds=[shift.id],
+        approved=False,
+        kilometres=1,
+        clockEventIds=event_ids,
+        clockEventId=event_ids[0],
+    )
+
+    def send_request(user, route):
+        method, path = route.format(**path_ids).split()
+        return create_client(user).open(path, method=method, query_string=query, json=body)
+
+    return send_request
+
+
+@pytest.mark.parametrize("route", COORDINATOR_ROUTES)
+def test_worker_may_not_call_a_coordinator_route(call_route, worker, route):
+    assert call_route(worker, route).status_code == 403
+
+
+@pytest.mark.parametrize("route", SHARED_ROUTES + COORDINATOR_ROUTES)
+def test_another_organisations_ids_are_not_found(call_route, route):
+    assert call_route(create_other_coordinator(), route).status_code == 404
+
+
+@pytest.mark.parametrize("route", SHARED_ROUTES + WORKER_ROUTES)
+def test_another_workers_ids_are_not_found(call_route, route):
+    assert call_route(create_user(), route).status_code == 404
+
+
+def test_another_organisations_shift_cannot_be_corrected(worker):
+    shift = create_entry(worker)
+
+    assert post_correction(create_client(create_other_coordinator()), shift).status_code == 404
+
+
+def test_another_organisations_shift_cannot_be_approved(worker):
+    shift = create_entry(worker)
+
+    assert post_approval(create_client(create_other_coordinator()), shift).status_code == 404
+
+
+def test_kilometres_cannot_be_set_on_another_workers_shift(worker_client):
+    assert put_kilometres(worker_client, create_entry(create_user()), 5).status_code == 404
+
+
+def test_worker_lists_only_their_own_rows(worker_client, worker):
+    create_entry(worker)
+    create_entry(create_user())
+
+    assert list_values(worker_client, "workerName") == ["Mia Rossi"]
+
+
+def test_another_organisation_lists_no_rows(worker):
+    create_entry(worker, "01:00", "02:00")
+    send_clock_event(create_shift(worker), "in", "07:00", synced_at="08:00")
+
+    assert get_timesheets(create_client(create_other_coordinator()))["items"] == []
