@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "cfb47b16ec96"
-down_revision = "eaa75544a48a"
+down_revision = "bc815c32c86f"
 
 
 def upgrade() -> None:
