@@ -1,0 +1,127 @@
+import pytest
+
+from rosella.cover import board
+from rosella.models.cover import OfferStatus
+from rosella.models.shift import ShiftStatus
+from tests.cover.factories import create_offer
+from tests.factories import create_other_coordinator, create_shift, create_user, parse_local_time
+from tests.helpers import create_client, set_time
+
+
+def create_day_shift(day, status=ShiftStatus.NEEDS_COVER):
+    return create_shift(start=f"{day} 09:00", end=f"{day} 13:00", status=status)
+
+
+def list_board(client):
+    return client.get("/cover").json["items"]
+
+
+def test_board_lists_shifts_needing_cover_soonest_first_then_unfilled_ones(coordinator_client, worker):
+    create_shift(worker)
+    unfilled_shift = create_day_shift("2027-03-08", ShiftStatus.UNFILLED)
+    later_shift = create_day_shift("2027-06-01")
+    sooner_shift = create_day_shift("2027-03-09")
+
+    shift_ids = [shift["id"] for shift in list_board(coordinator_client)]
+
+    assert shift_ids == [sooner_shift.id, later_shift.id, unfilled_shift.id]
+
+
+def test_unfilled_shift_beyond_14_days_is_not_listed(coordinator_client):
+    create_day_shift("2027-03-22", ShiftStatus.UNFILLED)
+
+    assert list_board(coordinator_client) == []
+
+
+@pytest.mark.usefixtures("uncovered_shift")
+@pytest.mark.parametrize(("now", "shift_count"), [("2027-03-08 12:59", 1), ("2027-03-08 13:00", 0)])
+def test_shift_leaves_the_board_at_its_end(coordinator_client, now, shift_count):
+    set_time(now)
+
+    assert len(list_board(coordinator_client)) == shift_count
+
+
+def test_board_reports_that_it_is_truncated(coordinator_client, monkeypatch):
+    monkeypatch.setattr(board, "MAX_SHIFTS_PER_STATUS", 1)
+    create_day_shift("2027-03-09")
+    create_day_shift("2027-03-10")
+
+    response = coordinator_client.get("/cover")
+
+    assert (len(response.json["items"]), response.json["isTruncated"]) == (1, True)
+
+
+def test_board_shows_the_latest_report(coordinator_client, worker):
+    shift = create_shift(worker)
+    coordinator_client.post(f"/shifts/{shift.id}/unavailable", json={"reason": "illness"})
+    coordinator_client.patch(f"/shifts/{shift.id}", json={"version": 2, "workerId": create_user().id})
+    coordinator_client.post(f"/shifts/{shift.id}/unavailable", json={"reason": "other", "note": "Flat tyre"})
+
+    report = list_board(coordinator_client)[0]["unavailability"]
+
+    assert (report["workerName"], report["reason"], report["note"]) == ("Noah Patel", "other", "Flat tyre")
+
+
+def test_board_counts_each_workers_latest_offer(coordinator_client, worker, uncovered_shift):
+    create_offer(uncovered_shift, worker, OfferStatus.DECLINED)
+    create_offer(uncovered_shift, worker)
+    create_offer(uncovered_shift, create_user(), OfferStatus.DECLINED)
+
+    (shift,) = list_board(coordinator_client)
+
+    assert (shift["pendingOfferCount"], shift["declinedOfferCount"]) == (1, 1)
+
+
+def test_decline_of_previous_times_is_not_counted(coordinator_client, worker, uncovered_shift):
+    create_offer(uncovered_shift, worker, OfferStatus.DECLINED)
+    uncovered_shift.start = parse_local_time("2027-03-08 10:00")
+
+    assert list_board(coordinator_client)[0]["declinedOfferCount"] == 0
+
+
+def test_count_includes_only_unended_shifts_needing_cover(coordinator_client):
+    create_day_shift("2027-03-07")
+    create_day_shift("2027-03-09")
+    create_day_shift("2027-03-09", ShiftStatus.UNFILLED)
+
+    assert coordinator_client.get("/cover/count").json == {"count": 1}
+
+
+def test_covered_shift_names_its_worker(coordinator_client, worker):
+    response = coordinator_client.get(f"/shifts/{create_shift(worker).id}/cover")
+
+    assert response.json["workerName"] == "Mia Rossi"
+
+
+@pytest.mark.usefixtures("uncovered_shift")
+def test_another_organisations_board_is_empty():
+    assert list_board(create_client(create_other_coordinator())) == []
+
+
+def test_another_organisations_shift_is_not_found(uncovered_shift):
+    client = create_client(create_other_coordinator())
+    path = f"/shifts/{uncovered_shift.id}"
+
+    responses = [
+        client.get(f"{path}/cover"),
+        client.get(f"{path}/candidates"),
+        client.post(f"{path}/offers"),
+        client.post(f"{path}/unavailable", json={"reason": "illness"}),
+    ]
+
+    assert [response.status_code for response in responses] == [404] * 4
+
+
+def test_worker_cannot_call_the_coordinators_routes(worker, worker_client):
+    path = f"/shifts/{create_shift(worker).id}"
+
+    responses = [
+        worker_client.get("/cover"),
+        worker_client.get("/cover/count"),
+        worker_client.get("/eligibility"),
+        worker_client.get(f"{path}/cover"),
+        worker_client.get(f"{path}/candidates"),
+        worker_client.post(f"{path}/offers"),
+    ]
+
+    assert [response.status_code for response in responses] == [403] * 6
