@@ -38,12 +38,13 @@ export function useParticipant(participantId, queryOptions) {
   });
 }
 
-function useParticipantMutation(sendChange) {
+function useParticipantMutation(sendChange, { onSuccess } = {}) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables) => sendChange(httpClient, variables),
     onSuccess() {
+      onSuccess?.();
       AFFECTED_RESOURCES.forEach((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
       return queryClient.invalidateQueries({ queryKey: ['participants'] });
     },
@@ -59,8 +60,10 @@ export function useSaveParticipant(participantId) {
   );
 }
 
-export function useSetParticipantActive(participantId) {
-  return useParticipantMutation((httpClient, isActive) =>
-    setParticipantActive(httpClient, participantId, isActive),
+/** `callbacks.onSuccess` runs even though the change unmounts the calling component. */
+export function useSetParticipantActive(participantId, callbacks) {
+  return useParticipantMutation(
+    (httpClient, isActive) => setParticipantActive(httpClient, participantId, isActive),
+    callbacks,
   );
 }

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+
+import { Card, FormScreen, ListRow, QueryState, Screen, useSnackbar } from '../../components';
+import { DeactivateButton } from '../../components/people/DeactivateButton';
+import { UserFields } from '../../components/people/UserFields';
+import { UserStatusCard } from '../../components/people/UserStatusCard';
+import { useSession } from '../../hooks/useSession';
+import { useSaveUser, useSetUserActive, useUser } from '../../hooks/useUsers';
+import { existingUserResolver, getUserFormValues, newUserResolver } from '../../utils/peopleForms';
+import { formatCount } from '../../utils/text';
+
+function describeDeactivation({ futureShiftCount }) {
+  const shiftText =
+    futureShiftCount > 0
+      ? `${formatCount(futureShiftCount, 'upcoming shift')} will become unfilled.`
+      : 'They have no upcoming shifts.';
+  return `${shiftText} They’ll lose access straight away. Their past hours, notes and incidents are kept.`;
+}
+
+function UserForm({ query }) {
+  const user = query.data;
+  const navigation = useNavigation();
+  const session = useSession();
+  const showSnackbar = useSnackbar();
+  const saving = useSaveUser(user?.id);
+  const activation = useSetUserActive(user?.id);
+  const form = useForm({
+    resolver: user ? existingUserResolver : newUserResolver,
+    values: getUserFormValues(user),
+    resetOptions: { keepDirtyValues: true },
+  });
+
+  function saveUser(values) {
+    saving.mutate(values, {
+      onSuccess: ({ email }) => showSnackbar(user ? 'Changes saved' : `Invite sent to ${email}`),
+    });
+  }
+
+  return (
+    <FormScreen
+      title={user ? `Edit ${user.role}` : 'Invite worker'}
+      form={form}
+      onSubmit={saveUser}
+      submitLabel={user ? 'Save changes' : 'Send invite'}
+      isSaving={saving.isPending}
+      isSaved={saving.isSuccess}
+      error={saving.error}
+    >
+      {user && <UserStatusCard user={user} isCurrentUser={user.id === session.user.id} />}
+      {user?.active && user.role === 'worker' && (
+        <Card padded={false}>
+          <ListRow
+            icon="calendar-remove-outline"
+            title="Time off"
+            subtitle="Days they can’t work"
+            onPress={() => navigation.navigate('TimeOff', { workerId: user.id })}
+          />
+        </Card>
+      )}
+      <UserFields form={form} user={user} />
+      {user && user.status !== 'deactivated' && (
+        <DeactivateButton query={query} activation={activation} message={describeDeactivation(user)} />
+      )}
+    </FormScreen>
+  );
+}
+
+export function UserEditorScreen({ route }) {
+  const userId = route.params?.userId;
+  const query = useUser(userId);
+
+  if (userId && !query.data) {
+    return (
+      <Screen title="Edit worker">
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+  return <UserForm key={userId} query={query} />;
+}
