@@ -1,10 +1,4 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import {
@@ -63,7 +57,6 @@ export function usePagedCaseNotes({ participantId, category, search }) {
     queryFn: ({ pageParam }) => listCaseNotes(httpClient, { ...params, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
   });
   const pendingNotes = usePendingCaseNotes(participantId).filter((note) => matchesNoteFilters(note, params));
   return { query, caseNotes: mergePendingNotes(flattenPages(query.data), pendingNotes, user) };

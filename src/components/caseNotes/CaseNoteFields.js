@@ -1,0 +1,42 @@
+import { ChoiceField, FormSection, Notice, TextField } from '..';
+import { CASE_NOTE_CATEGORY_OPTIONS } from '../../constants/labels/caseNotes';
+import { CASE_NOTE_CHARACTER_LIMIT } from '../../utils/caseNoteForm';
+
+const DRAFT_NOTICES = {
+  restored: { icon: 'history', title: 'Draft restored', message: 'You haven’t saved this yet.' },
+  failed: {
+    tone: 'warning',
+    title: 'Couldn’t keep a draft',
+    message: 'This phone may be out of storage. Save the note before you leave the app.',
+  },
+};
+
+/** The sections of the note form. Takes `form` and `draftStatus` from useCaseNoteForm. */
+export function CaseNoteFields({ form, draftStatus }) {
+  return (
+    <>
+      {draftStatus && <Notice announce {...DRAFT_NOTICES[draftStatus]} />}
+      <FormSection title="Category">
+        <ChoiceField
+          labelHidden
+          control={form.control}
+          name="category"
+          label="Category"
+          options={CASE_NOTE_CATEGORY_OPTIONS}
+        />
+      </FormSection>
+      <FormSection title="What happened">
+        <TextField
+          required
+          multiline
+          control={form.control}
+          name="body"
+          label="Note"
+          hint="Coordinators and their other workers can read this."
+          minLineCount={8}
+          characterLimit={CASE_NOTE_CHARACTER_LIMIT}
+        />
+      </FormSection>
+    </>
+  );
+}

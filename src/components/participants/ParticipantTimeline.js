@@ -1,0 +1,91 @@
+import { useState } from 'react';
+
+import { Button, ChoiceChips, EmptyState, QueryList, SearchField, SectionTitle, SkeletonCards } from '..';
+import { CASE_NOTE_CATEGORY_OPTIONS } from '../../constants/labels/caseNotes';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useParticipantTimeline } from '../../hooks/useParticipantTimeline';
+import { useRefreshScreen } from '../../hooks/useRefreshScreen';
+import { CaseNoteCard } from '../caseNotes/CaseNoteCard';
+
+const SEARCH_DELAY_MS = 250;
+const MAX_SEARCH_LENGTH = 100;
+const NOTE_FILTER_OPTIONS = [{ value: 'all', label: 'All' }, ...CASE_NOTE_CATEGORY_OPTIONS];
+
+function EmptyTimeline({ isFiltered, onClearFilters }) {
+  return isFiltered ? (
+    <EmptyState
+      compact
+      icon="magnify"
+      tone="neutral"
+      title="Nothing matches"
+      action={{ label: 'Show everything', onPress: onClearFilters }}
+    />
+  ) : (
+    <EmptyState
+      compact
+      icon="note-text-outline"
+      title="No case notes yet"
+      message="Notes from each shift build up here."
+    />
+  );
+}
+
+/** A paged, searchable list of a participant's records, below `children`. It fills a `<Screen scrollable={false}>`. */
+export function ParticipantTimeline({ participantId, isCoordinator, onExport, children }) {
+  const refreshScreen = useRefreshScreen();
+  const [filter, setFilter] = useState('all');
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const { query, entries } = useParticipantTimeline({ participantId, filter, search });
+  const isFiltered = filter !== 'all' || search !== '';
+
+  function clearFilters() {
+    setFilter('all');
+    setSearchText('');
+  }
+
+  const exportButton = (
+    <Button
+      variant="text"
+      icon="export-variant"
+      label="Export"
+      aria-label="Export case notes"
+      onPress={onExport}
+    />
+  );
+  const header = (
+    <>
+      {children}
+      <SectionTitle
+        title={isCoordinator ? 'Timeline' : 'Case notes'}
+        trailing={isCoordinator && exportButton}
+      />
+      <SearchField
+        label="Search notes"
+        value={searchText}
+        onChangeText={setSearchText}
+        maxLength={MAX_SEARCH_LENGTH}
+      />
+      <ChoiceChips
+        scrollable
+        label="Show"
+        options={NOTE_FILTER_OPTIONS}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
+
+  return (
+    <QueryList
+      hasOfflineBanner
+      query={query}
+      items={entries}
+      header={header}
+      skeleton={<SkeletonCards count={3} lineCount={2} />}
+      empty={<EmptyTimeline isFiltered={isFiltered} onClearFilters={clearFilters} />}
+      onRefresh={refreshScreen}
+      renderItem={({ item }) => <CaseNoteCard caseNote={item.caseNote} />}
+    />
+  );
+}
