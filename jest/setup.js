@@ -1,5 +1,8 @@
 import { configure } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform, ReactNativeVersion } from 'react-native';
+
+// React Native's preset reports version 1000.0, for which React Navigation uses a deprecated API.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 // React Native's preset reports a font scale of 2, which selects the large-text layouts.
 beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));

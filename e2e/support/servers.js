@@ -1,5 +1,7 @@
+import assert from 'node:assert';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
@@ -11,11 +13,13 @@ import serveStatic from 'serve-static';
 
 const HOST = '127.0.0.1';
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist/preview');
 const HEALTH_POLL_INTERVAL_MS = 200;
 
 /** Serves the output of `npm run export:preview`. */
 export async function startPreviewServer() {
-  const serveFile = serveStatic(path.join(PROJECT_DIRECTORY, 'dist/preview'));
+  assert(existsSync(PREVIEW_DIRECTORY), `${PREVIEW_DIRECTORY} does not exist; run npm run export:preview`);
+  const serveFile = serveStatic(PREVIEW_DIRECTORY);
   const server = createServer((request, response) =>
     serveFile(request, response, finalhandler(request, response)),
   );

@@ -1,4 +1,5 @@
 import { useAlertDelivery } from '../hooks/useAlertDelivery';
+import { useIncidentSync } from '../hooks/useIncidentSync';
 import { useOfflineSync } from '../hooks/useOfflineSync';
 import { useSessionRefresh } from '../hooks/useSessionRefresh';
 
@@ -7,5 +8,6 @@ export function SessionEffects() {
   useSessionRefresh();
   useOfflineSync();
   useAlertDelivery();
+  useIncidentSync();
   return null;
 }

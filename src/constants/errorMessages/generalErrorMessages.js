@@ -9,5 +9,8 @@ export const generalErrorMessages = {
   not_found: 'This is no longer available.',
   stale_version: 'Someone else changed this while you had it open. Check it and try again.',
   payload_too_large: 'That’s too large to send.',
-  rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  rate_limited: ({ isDailyLimit }) =>
+    isDailyLimit
+      ? 'Too many wrong codes. Try again tomorrow.'
+      : 'Too many tries. Wait 15 minutes and try again.',
 };
