@@ -3,26 +3,37 @@
 import re
 import unicodedata
 
+from rosella.fields import collapse_whitespace
+
 PHONE_FIELDS = ("phone", "emergency_contact_phone")
+NUMERIC_FIELDS = (*PHONE_FIELDS, "payroll_id", "ndis_number")
 EMPTY_MARKERS = {"", "-", "--", "\N{EN DASH}", "\N{EM DASH}", "n/a", "none", "nil", "null"}
 NAME_FIELDS = {"name", "first_name", "last_name"}
 
 # ="0412" and '0412 are the two ways to make a spreadsheet keep digits as text.
 TEXT_GUARD_PATTERN = re.compile(r"""="(.*)"|'([+\d][\d ]*)""")
+# A whole number that a cell format gave thousands separators or decimal places.
+FORMATTED_INTEGER_PATTERN = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?")
 # An Australian mobile or landline number after a spreadsheet has stored it as a number.
 PHONE_WITHOUT_ZERO_PATTERN = re.compile(r"[23478]\d{8}")
 PHONE_WITHOUT_PLUS_PATTERN = re.compile(r"61[23478]\d{8}")
 # A failed formula, or a long number whose digits were rounded away.
-SPREADSHEET_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|[A-Z/0]+!|#+)|\d\.\d+E\+\d+")
+SPREADSHEET_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|[A-Z/0]+!|#+)|\d([.,]\d+)?[Ee]\+\d+")
+# Exports and text copied from a web page or a phone's contacts carry these.
+INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 
 
 def clean_text(text: str) -> str:
     text = unicodedata.normalize("NFC", text).replace("\N{NO-BREAK SPACE}", " ")
-    # Text copied from a web page or a phone's contacts carries invisible formatting characters.
-    text = re.sub("[\u200b\u200e\u200f\u202a-\u202e\ufeff]", "", text)
+    text = INVISIBLE_CHARACTER_PATTERN.sub("", text)
     text = "\n".join(text.strip().splitlines())
     match = TEXT_GUARD_PATTERN.fullmatch(text)
     return (match[2] or match[1]) if match else text
+
+
+def remove_number_format(text: str) -> str:
+    match = FORMATTED_INTEGER_PATTERN.fullmatch(text)
+    return match[1].replace(",", "") if match else text
 
 
 def restore_phone_prefix(phone: str) -> str:
@@ -54,9 +65,11 @@ def clean_row(text_by_field: dict[str, str]) -> dict[str, str]:
         if field in NAME_FIELDS or text.casefold() not in EMPTY_MARKERS
     }
     if name := join_name(texts.pop("name", ""), texts.pop("first_name", ""), texts.pop("last_name", "")):
-        texts["name"] = name
+        texts["name"] = collapse_whitespace(name)
     if "mobile" in texts:
         texts["phone"] = texts.pop("mobile")
+    for field in texts.keys() & NUMERIC_FIELDS:
+        texts[field] = remove_number_format(texts[field])
     for field in texts.keys() & PHONE_FIELDS:
         texts[field] = restore_phone_prefix(texts[field])
     return texts

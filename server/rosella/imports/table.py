@@ -1,5 +1,6 @@
 """Turns an uploaded file into rows of text keyed by field."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import chain, islice
@@ -17,6 +18,8 @@ from rosella.imports.limits import (
 )
 from rosella.imports.xlsx_reader import is_workbook, read_xlsx_rows
 
+TOTAL_ROW_PATTERN = re.compile(r"(grand )?totals?[\d\s:.,]*", re.IGNORECASE)
+
 
 @dataclass(frozen=True)
 class TableRow:
@@ -33,11 +36,16 @@ class Table:
     ignored_columns: list[str]
 
 
+def is_data_row(cells: list[str], header: Header) -> bool:
+    text = "".join(cells).strip()
+    return bool(text) and cells != header.cells and not TOTAL_ROW_PATTERN.fullmatch(text)
+
+
 def collect_data_rows(rows: Iterator[list[str]], header: Header) -> dict[int, list[str]]:
-    """Return the cells below the header by row number, without empty rows and repeated headers."""
+    """Return the cells of each data row by row number."""
     cells_by_row_number: dict[int, list[str]] = {}
     for row_number, cells in enumerate(rows, start=1):
-        if row_number > header.row_number and "".join(cells).strip() and cells != header.cells:
+        if row_number > header.row_number and is_data_row(cells, header):
             cells_by_row_number[row_number] = cells
         if len(cells_by_row_number) > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
             raise TooManyRowsError(f"file has more than {MAX_ROW_COUNT} rows", max_row_count=MAX_ROW_COUNT)

@@ -70,6 +70,11 @@ def test_phone_gets_back_the_prefix_that_a_spreadsheet_dropped(text, expected_ph
     assert parse_column("Phone", text).rows[0].values["phone"] == expected_phone
 
 
+@pytest.mark.parametrize("text", ["1042.0", "1,042", "1,042.00"])
+def test_number_format_is_removed_from_a_payroll_id(text):
+    assert parse_column("Payroll ID", text).rows[0].values["payroll_id"] == "1042"
+
+
 @pytest.mark.parametrize("text", ["", " ", "-", "N/A", "nil"])
 def test_empty_marker_sets_no_value(text):
     assert list(parse_column("Phone", text).rows[0].values) == ["name", "email"]

@@ -16,6 +16,8 @@ FILE_VARIANTS = {
     "empty rows": CLEAN_FILE.replace("\n", "\n\n,,\n"),
     "title with commas above semicolons": "Staff, all teams, March\n\n" + CLEAN_FILE.replace(",", ";"),
     "repeated header": f"{CLEAN_FILE}Name,Email,Phone\n",
+    "total row": f"{CLEAN_FILE}Total,,1\n",
+    "control character": CLEAN_FILE.replace("Lee", "Lee\x00"),
     "quoted cells": '"Name", "Email", "Phone"\n"Zoë Lee", "zoe@example.org", "0491570156"',
     "padded cells": "Name ,Email ,Phone\n Zoë\u00a0 Lee , ZOE@Example.org ,\u202a0491570156\u202c",
     "decomposed accent": CLEAN_FILE.replace("ë", "e\u0308"),
