@@ -6,10 +6,17 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useParticipantTimeline } from '../../hooks/useParticipantTimeline';
 import { useRefreshScreen } from '../../hooks/useRefreshScreen';
 import { CaseNoteCard } from '../caseNotes/CaseNoteCard';
+import { IncidentCard } from '../incidents/IncidentCard';
 
 const SEARCH_DELAY_MS = 250;
 const MAX_SEARCH_LENGTH = 100;
-const NOTE_FILTER_OPTIONS = [{ value: 'all', label: 'All' }, ...CASE_NOTE_CATEGORY_OPTIONS];
+const ALL_OPTION = { value: 'all', label: 'All' };
+const INCIDENTS_OPTION = {
+  value: 'incidents',
+  label: 'Incidents',
+  icon: 'shield-alert-outline',
+  tone: 'danger',
+};
 
 function EmptyTimeline({ isFiltered, onClearFilters }) {
   return isFiltered ? (
@@ -36,7 +43,17 @@ export function ParticipantTimeline({ participantId, isCoordinator, onExport, ch
   const [filter, setFilter] = useState('all');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const { query, entries } = useParticipantTimeline({ participantId, filter, search });
+  const { query, entries } = useParticipantTimeline({
+    participantId,
+    includesIncidents: isCoordinator,
+    filter,
+    search,
+  });
+  const filterOptions = [
+    ALL_OPTION,
+    ...(isCoordinator ? [INCIDENTS_OPTION] : []),
+    ...CASE_NOTE_CATEGORY_OPTIONS,
+  ];
   const isFiltered = filter !== 'all' || search !== '';
 
   function clearFilters() {
@@ -66,13 +83,7 @@ export function ParticipantTimeline({ participantId, isCoordinator, onExport, ch
         onChangeText={setSearchText}
         maxLength={MAX_SEARCH_LENGTH}
       />
-      <ChoiceChips
-        scrollable
-        label="Show"
-        options={NOTE_FILTER_OPTIONS}
-        value={filter}
-        onChange={setFilter}
-      />
+      <ChoiceChips scrollable label="Show" options={filterOptions} value={filter} onChange={setFilter} />
     </>
   );
 
@@ -85,7 +96,14 @@ export function ParticipantTimeline({ participantId, isCoordinator, onExport, ch
       skeleton={<SkeletonCards count={3} lineCount={2} />}
       empty={<EmptyTimeline isFiltered={isFiltered} onClearFilters={clearFilters} />}
       onRefresh={refreshScreen}
-      renderItem={({ item }) => <CaseNoteCard caseNote={item.caseNote} />}
+      getItemType={({ incident }) => (incident ? 'incident' : 'caseNote')}
+      renderItem={({ item: { caseNote, incident } }) =>
+        incident ? (
+          <IncidentCard hidesParticipant incident={incident} />
+        ) : (
+          <CaseNoteCard caseNote={caseNote} />
+        )
+      }
     />
   );
 }

@@ -4,7 +4,7 @@ import { buildParticipant } from '../../../../jest/builders/participants';
 import { buildShift } from '../../../../jest/builders/shifts';
 import { buildUser } from '../../../../jest/builders/users';
 import { COORDINATOR, WORKER } from '../../../../jest/fixtures';
-import { chooseOption, enterText } from '../../../../jest/formActions';
+import { enterText, pressCheckbox, pressRadio } from '../../../../jest/formActions';
 import { flushUpdates, pressButton, renderCoordinatorApp } from '../../../../jest/renderApp';
 
 const PARTICIPANT_ID = buildParticipant().id;
@@ -49,7 +49,7 @@ describe('People list', () => {
   test('offers to add the first participant', async () => {
     await renderPeople();
 
-    await chooseOption('Participants');
+    await pressRadio('Participants');
 
     expect(screen.getByRole('button', { name: 'Add your first participant' })).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe('People list', () => {
     );
     const app = await renderPeople({ users });
     await pressButton('Invite and activate');
-    await flushUpdates(() => fireEvent.press(screen.getByRole('checkbox', { name: /Tom Walsh/ })));
+    await pressCheckbox(/Tom Walsh/);
 
     await pressButton('Invite 1 worker');
 

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCaseNote } from '../../../../jest/builders/caseNotes';
+import { buildIncident } from '../../../../jest/builders/incidents';
 import { buildParticipant } from '../../../../jest/builders/participants';
 import { buildShift } from '../../../../jest/builders/shifts';
 import { COORDINATOR } from '../../../../jest/fixtures';
-import { chooseOption, enterText } from '../../../../jest/formActions';
+import { enterText, pressRadio } from '../../../../jest/formActions';
 import { pressButton, renderWorkerApp } from '../../../../jest/renderApp';
 
 const participantId = buildParticipant().id;
@@ -35,7 +36,7 @@ function renderParticipant(options) {
 describe('A new case note', () => {
   test('is sent with its shift, category and time', async () => {
     const app = await renderNewNote();
-    await chooseOption('Health');
+    await pressRadio('Health');
     await enterText('Note', 'Slight cough. ');
 
     await pressButton('Save note');
@@ -172,7 +173,7 @@ describe('Participant screen', () => {
   test('filters notes by category', async () => {
     await renderParticipant({ caseNotes });
 
-    await chooseOption('Health');
+    await pressRadio('Health');
 
     expect(screen.getByText('Slight cough.')).toBeOnTheScreen();
     expect(screen.queryByText('Ordered lunch at the café.')).toBeNull();
@@ -219,6 +220,15 @@ describe('Participant screen', () => {
     await renderParticipant({ participants: [], shifts: [] });
 
     expect(screen.getByText('Not available')).toBeOnTheScreen();
+  });
+
+  test('lists an incident between the notes for a coordinator', async () => {
+    const incidents = [buildIncident({ type: 'injury', occurredAt: '2027-03-04 17:00' })];
+    await renderParticipant({ caseNotes, incidents, user: COORDINATOR });
+
+    const cards = screen.getAllByRole('button', { name: /cough|Injury|café/ });
+
+    expect(cards[1]).toHaveTextContent(/Injury/);
   });
 
   test('shares the last 30 days of notes as CSV for a coordinator', async () => {
