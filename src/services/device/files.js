@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
 import { resolveDirectory, resolveFile } from './localFiles';
@@ -48,12 +49,16 @@ export const files = {
   },
 
   /**
+   * Downloads the image to a temporary file. Given the URL, Android's Image would keep a copy after sign-out.
    * @param {{ uri: string, headers: Record<string, string> }} request
    * @returns {Promise<import('react-native').ImageURISource>}
    */
   async getRemoteImageSource({ uri, headers }) {
-    // Android's image cache is keyed by URI alone. `reload` makes the server check access on every load.
-    return { uri, headers, cache: 'reload' };
+    const directory = resolveDirectory('temporary');
+    directory.create({ idempotent: true });
+    // iOS loads a local image only when its path has an extension. The decoder reads the format from the data.
+    const file = await File.downloadFileAsync(uri, new File(directory, `${randomUUID()}.jpg`), { headers });
+    return { uri: file.uri };
   },
 
   /** @param {LocalFile} localFile */
@@ -61,7 +66,7 @@ export const files = {
     deleteIfPresent(resolveFile(localFile));
   },
 
-  /** Deletes shared exports and chosen documents. Draft photos are kept. */
+  /** Deletes shared exports, chosen documents and downloaded images. Draft photos are kept. */
   async deleteTemporaryFiles() {
     deleteIfPresent(resolveDirectory('temporary'));
   },

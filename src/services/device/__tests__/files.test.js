@@ -103,10 +103,27 @@ describe('deleteTemporaryFiles', () => {
   });
 });
 
-test('a remote image is requested with its headers and never from the cache', async () => {
-  const request = { uri: 'https://rosella.test/photos/1', headers: { Authorization: 'Bearer token-1' } };
+describe('getRemoteImageSource', () => {
+  const REQUEST = { uri: 'https://rosella.test/photos/1', headers: { Authorization: 'Bearer token-1' } };
 
-  expect(await files.getRemoteImageSource(request)).toEqual({ ...request, cache: 'reload' });
+  test('downloads the image with the given headers', async () => {
+    const downloadFile = jest.spyOn(File, 'downloadFileAsync');
+
+    await files.getRemoteImageSource(REQUEST);
+
+    expect(downloadFile).toHaveBeenLastCalledWith(REQUEST.uri, expect.any(File), {
+      headers: REQUEST.headers,
+    });
+  });
+
+  test('returns a file that deleteTemporaryFiles removes', async () => {
+    const { uri } = await files.getRemoteImageSource(REQUEST);
+    expect(new File(uri).exists).toBe(true);
+
+    await files.deleteTemporaryFiles();
+
+    expect(new File(uri).exists).toBe(false);
+  });
 });
 
 describe('imagePicker', () => {
