@@ -3,11 +3,11 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { useServices } from '../contexts/ServicesContext';
 import * as timesheetsApi from '../services/api/timesheets';
 
-function usePagedQuery(listName, listPage, filter, queryOptions) {
+function usePagedQuery(listName, listPage, { from, to, workerId }, queryOptions) {
   const { httpClient } = useServices();
   const query = useInfiniteQuery({
-    queryKey: ['timesheets', listName, filter],
-    queryFn: ({ pageParam }) => listPage(httpClient, { ...filter, cursor: pageParam }),
+    queryKey: ['timesheets', listName, { from, to, workerId }],
+    queryFn: ({ pageParam }) => listPage(httpClient, { from, to, workerId, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...queryOptions,
@@ -43,16 +43,18 @@ export function useShiftHistory(shiftId) {
   });
 }
 
-function useTimesheetMutation(sendChange) {
+/** `onSaved` runs after the refetch, even if that unmounts the caller. A callback of `mutate` would not. */
+function useTimesheetMutation(sendChange, onSaved) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
   const refetchTimesheets = () => queryClient.invalidateQueries({ queryKey: ['timesheets'] });
 
   return useMutation({
     mutationFn: (variables) => sendChange(httpClient, variables),
-    onSuccess() {
+    async onSuccess() {
       queryClient.invalidateQueries({ queryKey: ['shifts'] });
-      return refetchTimesheets();
+      await refetchTimesheets();
+      onSaved?.();
     },
     // A refusal can mean that the entry changed, and the next attempt needs its new version.
     onError: (error) => error.status === 409 && refetchTimesheets(),
@@ -62,11 +64,16 @@ function useTimesheetMutation(sendChange) {
 export const useSetApproval = () => useTimesheetMutation(timesheetsApi.setApproval);
 export const useApproveUnflagged = () => useTimesheetMutation(timesheetsApi.approveUnflagged);
 export const useUndoApproval = () => useTimesheetMutation(timesheetsApi.undoApproval);
-export const useCorrectTimes = () => useTimesheetMutation(timesheetsApi.correctTimes);
-export const useRequestCorrection = () => useTimesheetMutation(timesheetsApi.requestCorrection);
-export const useAcceptCorrectionRequest = () => useTimesheetMutation(timesheetsApi.acceptCorrectionRequest);
-export const useDeclineCorrectionRequest = () => useTimesheetMutation(timesheetsApi.declineCorrectionRequest);
-export const useAcceptClockEvents = () => useTimesheetMutation(timesheetsApi.acceptClockEvents);
-export const useDismissClockEvents = () => useTimesheetMutation(timesheetsApi.dismissClockEvents);
-export const useSetKilometres = () => useTimesheetMutation(timesheetsApi.setKilometres);
-export const useAdoptLocation = () => useTimesheetMutation(timesheetsApi.adoptLocation);
+export const useCorrectTimes = (onSaved) => useTimesheetMutation(timesheetsApi.correctTimes, onSaved);
+export const useRequestCorrection = (onSaved) =>
+  useTimesheetMutation(timesheetsApi.requestCorrection, onSaved);
+export const useAcceptCorrectionRequest = (onSaved) =>
+  useTimesheetMutation(timesheetsApi.acceptCorrectionRequest, onSaved);
+export const useDeclineCorrectionRequest = (onSaved) =>
+  useTimesheetMutation(timesheetsApi.declineCorrectionRequest, onSaved);
+export const useAcceptClockEvents = (onSaved) =>
+  useTimesheetMutation(timesheetsApi.acceptClockEvents, onSaved);
+export const useDismissClockEvents = (onSaved) =>
+  useTimesheetMutation(timesheetsApi.dismissClockEvents, onSaved);
+export const useSetKilometres = (onSaved) => useTimesheetMutation(timesheetsApi.setKilometres, onSaved);
+export const useAdoptLocation = (onSaved) => useTimesheetMutation(timesheetsApi.adoptLocation, onSaved);

@@ -64,7 +64,7 @@ function describeRosterEdit({ changedFields, start, end }, now, timeZone) {
 }
 
 function describeHours({ start, end, reason }, timeZone) {
-  const timesText = start && formatClockTimes(start, end, null, timeZone);
+  const timesText = start && formatClockTimes(start, end, timeZone);
   return [timesText, reason && `“${reason}”`].filter(Boolean).join('\n');
 }
 

@@ -1,7 +1,10 @@
+import { minutesInHour } from 'date-fns/constants';
+
 import { getLocalDate, getLocalTime } from './dateTime';
-import { formatDateTime } from './dateTimeFormat';
+import { formatDateTime, formatDuration, formatHours } from './dateTimeFormat';
 
 const METRES_IN_KILOMETRE = 1000;
+const MAX_FRACTIONAL_HOURS = 100;
 
 /** Returns "12.5 km". */
 export function formatKilometres(kilometres) {
@@ -15,20 +18,36 @@ export function formatDistance(metres) {
     : formatKilometres(metres / METRES_IN_KILOMETRE);
 }
 
-/** Returns "09:00" for an instant on `localDate`, and "Tue 9 Mar, 09:00" for one on another date. */
-export function formatTimeOnDate(instant, localDate, timeZone) {
-  return getLocalDate(instant, timeZone) === localDate
+/** Returns "37.5 h" or "1,412 h", to fit a NumberTile. */
+export function formatTotalHours(totalMinutes) {
+  const hours = totalMinutes / minutesInHour;
+  return hours < MAX_FRACTIONAL_HOURS
+    ? formatHours(totalMinutes)
+    : `${Math.round(hours).toLocaleString('en-AU')} h`;
+}
+
+export function formatClockedDuration({ clockedMinutes }) {
+  return clockedMinutes === null ? '—' : formatDuration(clockedMinutes);
+}
+
+/** Returns "09:00" for an instant on `impliedDate`, and otherwise "Tue 9 Mar, 09:00". */
+export function formatClockTime(instant, timeZone, impliedDate) {
+  return getLocalDate(instant, timeZone) === impliedDate
     ? getLocalTime(instant, timeZone)
     : formatDateTime(instant, timeZone, 'short');
 }
 
 /**
- * Returns "09:00 – 13:00", or "from 09:00" without `end`. A time that is not on `localDate`, or for `end`
- * not on the date of `start`, has its date: "22:00 – Tue 9 Mar, 06:00".
+ * Returns "09:00 – 13:00", "22:00 – Tue 9 Mar, 06:00" or, without `end`, "From 09:00".
+ * `start` has its date unless that is `impliedDate`.
  */
-export function formatClockTimes(start, end, localDate, timeZone) {
-  const startText = formatTimeOnDate(start, localDate, timeZone);
+export function formatClockTimes(start, end, timeZone, impliedDate) {
+  const startText = formatClockTime(start, timeZone, impliedDate);
   return end
-    ? `${startText} – ${formatTimeOnDate(end, getLocalDate(start, timeZone), timeZone)}`
-    : `from ${startText}`;
+    ? `${startText} – ${formatClockTime(end, timeZone, getLocalDate(start, timeZone))}`
+    : `From ${startText}`;
+}
+
+export function formatEntryTimes({ clockedInAt, clockedOutAt, date }, timeZone) {
+  return clockedInAt ? formatClockTimes(clockedInAt, clockedOutAt, timeZone, date) : 'No hours counted';
 }

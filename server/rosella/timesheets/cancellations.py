@@ -53,7 +53,7 @@ def list_cancellations(query: TimesheetPageQuery, *, user: User) -> Page[AnyRow]
             Shift.start,
             Shift.end,
             ROSTERED_MINUTES.label("rostered_minutes"),
-            NOTICE_MINUTES.label("notice_minutes"),
+            Shift.cancelled_at,
         )
         .join(Shift.participant)
         .outerjoin(Shift.worker)

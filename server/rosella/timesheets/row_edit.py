@@ -44,7 +44,9 @@ class RowEdit:
 
 def validate_entry_version(sent_version: int | None, stored_version: int) -> None:
     if sent_version not in (None, stored_version):
-        raise EntryChangedError(f"version={sent_version} is not the stored version={stored_version}")
+        raise EntryChangedError(
+            f"version={sent_version} is not the stored version={stored_version}", version=stored_version
+        )
 
 
 def start_edit(shift_id: str, request: EntryRequest, *, user: User, now: datetime) -> RowEdit:

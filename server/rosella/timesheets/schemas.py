@@ -194,8 +194,7 @@ class CancellationResponse(Schema):
     start: datetime
     end: datetime
     rostered_minutes: int
-    # 0 for a cancellation after the start.
-    notice_minutes: int
+    cancelled_at: datetime
 
 
 class CancellationListResponse(ListResponse):

@@ -81,7 +81,7 @@ export function requestCorrection(httpClient, { shiftId, ...data }) {
   return changeEntry(httpClient, 'POST', `/timesheets/${shiftId}/correction-requests`, data);
 }
 
-export function acceptCorrectionRequest(httpClient, requestId) {
+export function acceptCorrectionRequest(httpClient, { requestId }) {
   return changeEntry(httpClient, 'POST', `/correction-requests/${requestId}/accept`);
 }
 

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatTotalHours } from '../../utils/timesheetFormat';
+import { Button, Columns, NumberTile, Row, Text } from '..';
+import { ExportSheet } from './ExportSheet';
+
+function getApproveLabel({ unflaggedCount, approvedCount, rowCount }) {
+  if (unflaggedCount > 0) {
+    return `Approve ${unflaggedCount.toLocaleString('en-AU')} unflagged`;
+  }
+  return approvedCount === rowCount ? 'All approved' : 'No unflagged left';
+}
+
+/** The totals of the whole range, and the actions that apply to all of it. */
+export function TimesheetsSummary({ filter, worker, totals, isApproving, onApprove }) {
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      <Columns gap="sm">
+        <NumberTile label="Rostered" value={formatTotalHours(totals.rosteredMinutes)} />
+        <NumberTile label="Clocked" value={formatTotalHours(totals.clockedMinutes)} tone="primary" />
+        <NumberTile
+          label="Flagged"
+          value={totals.needsAttentionCount.toLocaleString('en-AU')}
+          tone={totals.needsAttentionCount > 0 ? 'warning' : 'success'}
+        />
+      </Columns>
+      <Row wrap>
+        <Button
+          icon="check-all"
+          label={getApproveLabel(totals)}
+          loading={isApproving}
+          disabled={totals.unflaggedCount === 0 || !isOnline}
+          onPress={onApprove}
+          style={styles.approveButton}
+        />
+        <Button
+          variant="outlined"
+          icon="export-variant"
+          label="Export"
+          disabled={!isOnline}
+          onPress={() => setIsExportOpen(true)}
+        />
+      </Row>
+      {!isOnline && (
+        <Text variant="caption" tone="secondary" centered>
+          Reconnect to approve or export.
+        </Text>
+      )}
+      {isExportOpen && (
+        <ExportSheet
+          filter={filter}
+          worker={worker}
+          totals={totals}
+          onDismiss={() => setIsExportOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  approveButton: { flexGrow: 1, flexBasis: 170 },
+});

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+
+import { EmptyState, QueryList, Screen, SectionTitle, useSnackbar } from '../../components';
+import { CancellationsLink } from '../../components/timesheets/CancellationsLink';
+import { PeriodBanner } from '../../components/timesheets/PeriodBanner';
+import { PeriodSheet } from '../../components/timesheets/PeriodSheet';
+import { TimesheetRow } from '../../components/timesheets/TimesheetRow';
+import { TimesheetsSkeleton } from '../../components/timesheets/TimesheetsSkeleton';
+import { TimesheetsSummary } from '../../components/timesheets/TimesheetsSummary';
+import { WorkerFilter } from '../../components/timesheets/WorkerFilter';
+import { useApprovalActions } from '../../hooks/useApprovalActions';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePayPeriods } from '../../hooks/usePayPeriods';
+import { useTimesheets } from '../../hooks/useTimesheets';
+import { CoordinatorHeader } from '../../navigation/CoordinatorHeader';
+import { buildTimesheetRows, getEntryKey } from '../../utils/timesheetRows';
+
+/** Starts at the last fortnight, which is the one to pay, or at this fortnight for a new organisation. */
+function useRange() {
+  const { lastFortnight, thisFortnight } = usePayPeriods();
+  const [chosenRange, setRange] = useState(null);
+  const { totals } = useTimesheets(lastFortnight, { enabled: !chosenRange });
+  return [chosenRange ?? (totals?.rowCount === 0 ? thisFortnight : lastFortnight), setRange];
+}
+
+export function TimesheetsScreen() {
+  const [range, setRange] = useRange();
+  const [worker, setWorker] = useState(null);
+  const [isChoosingRange, setIsChoosingRange] = useState(false);
+  const filter = { from: range.from, to: range.to, workerId: worker?.id };
+  const { query, entries, totals, unflaggedDigest } = useTimesheets(filter);
+  const { setEntryApproval, approveUnflagged, pendingApproval, isApprovingUnflagged } =
+    useApprovalActions(useSnackbar());
+  const isOnline = useIsOnline();
+
+  function renderRow({ item: row }) {
+    if (row.type === 'title') {
+      return <SectionTitle title={row.title} />;
+    }
+    if (row.type === 'cancellations') {
+      return <CancellationsLink filter={filter} totals={totals} />;
+    }
+    const isSaving = pendingApproval && getEntryKey(pendingApproval) === row.id;
+    return (
+      <TimesheetRow
+        entry={row.entry}
+        isChecked={isSaving ? pendingApproval.approved : row.entry.approved}
+        isOnline={isOnline}
+        onApprovalChange={(approved) => setEntryApproval(row.entry, approved)}
+      />
+    );
+  }
+
+  return (
+    <Screen scrollable={false} header={<CoordinatorHeader title="Timesheets" />}>
+      <QueryList
+        query={query}
+        items={buildTimesheetRows(entries, totals)}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        skeleton={<TimesheetsSkeleton />}
+        header={
+          <>
+            <PeriodBanner range={range} onPress={() => setIsChoosingRange(true)}>
+              <WorkerFilter worker={worker} onChange={setWorker} />
+            </PeriodBanner>
+            {(totals?.rowCount > 0 || totals?.cancellationCount > 0) && (
+              <TimesheetsSummary
+                filter={filter}
+                worker={worker}
+                totals={totals}
+                isApproving={isApprovingUnflagged}
+                onApprove={() => approveUnflagged({ ...filter, unflaggedDigest })}
+              />
+            )}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="clock-check-outline"
+            title="No hours in this period"
+            message="A shift appears here when its worker clocks in."
+            action={{ label: 'Choose other dates', onPress: () => setIsChoosingRange(true) }}
+          />
+        }
+      />
+      <PeriodSheet
+        visible={isChoosingRange}
+        range={range}
+        onChange={setRange}
+        onDismiss={() => setIsChoosingRange(false)}
+      />
+    </Screen>
+  );
+}
