@@ -13,15 +13,25 @@ const LONG_PARTICIPANT = {
 async function arrangeWeek({ organisation, account: worker, clock }, participantFields) {
   await clock.setTime('2027-03-08 08:00');
   const oliver = await organisation.addParticipant({
-    supportSummary: 'Uses a picture board. Give ten minutes’ notice before leaving the house. Swims on Wednesdays.',
+    supportSummary:
+      'Uses a picture board. Give ten minutes’ notice before leaving the house. Swims on Wednesdays.',
     safetyAlerts: 'Peanut allergy\nEpiPen is in the kitchen’s top drawer.',
     ...participantFields,
   });
-  const grace = await organisation.addParticipant({ name: 'Grace Okafor', address: '8 Wattle Ave, Ashfield' });
+  const grace = await organisation.addParticipant({
+    name: 'Grace Okafor',
+    address: '8 Wattle Ave, Ashfield',
+  });
   const addShift = (participant, start, end) =>
     organisation.addShift({ participant, worker, start: `2027-03-${start}`, end: `2027-03-${end}` });
   const addClockEvent = ({ id: shiftId }, kind, time) =>
-    worker.api.post('/clock-events', { id: randomUUID(), shiftId, kind, source: 'queued', deviceTime: toInstant(`2027-03-${time}`) });
+    worker.api.post('/clock-events', {
+      id: randomUUID(),
+      shiftId,
+      kind,
+      source: 'queued',
+      deviceTime: toInstant(`2027-03-${time}`),
+    });
 
   const mondayShift = await addShift(oliver, '08 09:00', '08 13:00');
   const overnightShift = await addShift(grace, '09 22:00', '10 06:00');
@@ -94,9 +104,18 @@ function cancelShift({ organisation, arranged }) {
   return organisation.coordinator.api.post(`/shifts/${arranged.shift.id}/cancel`, {});
 }
 
-const pressButton = (name) => ({ page }) => page.getByRole('button', { name }).click();
-const waitForText = (text) => ({ page }) => page.getByText(text).waitFor();
-const setTime = (localDateTime) => ({ clock }) => clock.setTime(localDateTime);
+const pressButton =
+  (name) =>
+  ({ page }) =>
+    page.getByRole('button', { name }).click();
+const waitForText =
+  (text) =>
+  ({ page }) =>
+    page.getByText(text).waitFor();
+const setTime =
+  (localDateTime) =>
+  ({ clock }) =>
+    clock.setTime(localDateTime);
 const restoreConnection = ({ page }) => page.context().setOffline(false);
 
 /** Builds a catalogue entry that runs `steps` in order, as the worker of a new organisation. */
@@ -116,10 +135,19 @@ defineScreenshots([
   buildEntry('home-offline-on-shift', [clockInOffline, setTime('2027-03-10 11:36')]),
   buildEntry('home-before-window', [waitForHome, setTime('2027-03-10 08:30')]),
   buildEntry('home-earlier-shift-open', [grantLocation], { arrange: arrangeWeek }),
-  buildEntry('home-clocked-out', [grantLocation, setTime('2027-03-10 13:03'), pressButton('Clock out')], { arrange: arrangeCurrentShift }),
-  buildEntry('home-no-clock-out', [grantLocation, setTime('2027-03-11 14:12')], { arrange: arrangeCurrentShift }),
+  buildEntry('home-clocked-out', [grantLocation, setTime('2027-03-10 13:03'), pressButton('Clock out')], {
+    arrange: arrangeCurrentShift,
+  }),
+  buildEntry('home-no-clock-out', [grantLocation, setTime('2027-03-11 14:12')], {
+    arrange: arrangeCurrentShift,
+  }),
   buildEntry('home-clock-in-refused', [clockInWithRefusal]),
-  buildEntry('home-sent-for-review', [clockInOffline, cancelShift, restoreConnection, waitForText('sent for review')]),
+  buildEntry('home-sent-for-review', [
+    clockInOffline,
+    cancelShift,
+    restoreConnection,
+    waitForText('sent for review'),
+  ]),
   buildEntry('home-long-name', [grantLocation], { arrange: arrangeLongName }),
   buildEntry('home-empty', [waitForText('No shifts rostered yet')], { arrange: undefined }),
   buildEntry('home-loading', [waitForText('Good morning')], { arrange: undefined, loading: '/shifts' }),

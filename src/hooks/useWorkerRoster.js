@@ -54,7 +54,8 @@ export function useWorkerShift(shiftId) {
   const entries = useQueueEntries();
   const rosterShift = rosterQuery.data?.find(({ id }) => id === shiftId);
   const detailQuery = useShift(shiftId, { enabled: !rosterShift });
-  const fetchedShift = rosterShift ?? (detailQuery.error?.status === 404 ? undefined : detailQuery.data);
+  const fetchedShift =
+    rosterShift ?? (detailQuery.error?.code === 'not_found' ? undefined : detailQuery.data);
 
   return {
     shift: fetchedShift && applyClockEntries(fetchedShift, entries),

@@ -1,7 +1,18 @@
 import { useState } from 'react';
 
-import { ActionTile, Card, Columns, hasQueryData, Notice, QueryState, Screen, Text } from '../../components';
+import {
+  ActionTile,
+  Card,
+  Columns,
+  EmptyState,
+  hasQueryData,
+  Notice,
+  QueryState,
+  Screen,
+  Text,
+} from '../../components';
 import { RecentCaseNotes } from '../../components/caseNotes/RecentCaseNotes';
+import { CantAttendSheet } from '../../components/cover/CantAttendSheet';
 import { QueueNotices } from '../../components/offline/QueueNotices';
 import { SafetyAlertsNotice } from '../../components/participants/SafetyAlertsNotice';
 import { SupportSummaryCard } from '../../components/participants/SupportSummaryCard';
@@ -30,23 +41,40 @@ export function ShiftDetailScreen({ navigation, route }) {
       footer={hasFooter && <ShiftFooter shift={shift} now={now} />}
     >
       <QueueNotices now={now} updatedAt={query.dataUpdatedAt} />
-      <QueryState query={query} hasOfflineBanner>
-        {() => (
-          <>
-            <ShiftSummaryCard shift={shift} now={now} />
-            {shift.status === 'cancelled' ? (
-              <Notice
-                tone="neutral"
-                icon="cancel"
-                title="This shift was cancelled"
-                message="You don’t need to attend."
-              />
-            ) : (
-              <SupportSections shift={shift} now={now} onCantAttend={() => setCantAttendShift(shift)} />
-            )}
-          </>
-        )}
-      </QueryState>
+      {query.error?.code === 'not_found' ? (
+        <EmptyState
+          tone="neutral"
+          icon="calendar-remove"
+          title="This shift is no longer on your roster"
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <QueryState query={query} hasOfflineBanner>
+          {() => (
+            <>
+              <ShiftSummaryCard shift={shift} now={now} />
+              {shift.status === 'cancelled' ? (
+                <Notice
+                  tone="neutral"
+                  icon="cancel"
+                  title="This shift was cancelled"
+                  message="You don’t need to attend."
+                />
+              ) : (
+                <SupportSections shift={shift} now={now} onCantAttend={() => setCantAttendShift(shift)} />
+              )}
+            </>
+          )}
+        </QueryState>
+      )}
+      {cantAttendShift && (
+        <CantAttendSheet
+          visible
+          shift={cantAttendShift}
+          onDismiss={() => setCantAttendShift(null)}
+          onRecorded={() => navigation.goBack()}
+        />
+      )}
     </Screen>
   );
 }
@@ -71,6 +99,9 @@ function SupportSections({ shift, now, onCantAttend }) {
       <Columns gap="sm">
         <ActionTile {...caseNoteAction} />
         <ActionTile {...incidentAction} />
+        {shift.status === 'scheduled' && !isClockEventMissing && (
+          <ActionTile icon="calendar-remove" label="Can’t attend" onPress={onCantAttend} />
+        )}
       </Columns>
       <RecentCaseNotes participantId={shift.participantId} />
     </>

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, EmptyState, FadeIn, QueryState, Screen } from '../../components';
 import { NotificationPermissionCard } from '../../components/alerts/NotificationPermissionCard';
+import { OpenOffersCard } from '../../components/cover/OpenOffersCard';
 import { QueueNotices } from '../../components/offline/QueueNotices';
 import { FeaturedShift } from '../../components/workerShifts/FeaturedShift';
 import { FinishedShiftCard } from '../../components/workerShifts/FinishedShiftCard';
@@ -61,6 +62,7 @@ function HomeSections({ shifts, now }) {
         <MissingClockEventNotice key={shift.id} shift={shift} />
       ))}
       <WeekStrip shifts={shifts} today={getLocalDate(now, timeZone)} />
+      <OpenOffersCard />
       <NotificationPermissionCard />
       {(featuredShift || upcomingShifts.length > 0) && <UpcomingShifts shifts={upcomingShifts} />}
     </FadeIn>

@@ -14,11 +14,20 @@ const getButton = (name) => screen.getByRole('button', { name });
 const queryButton = (name) => screen.queryByRole('button', { name });
 
 function renderHome(options) {
-  return renderWorkerApp({ now: '2027-03-08 08:52', shifts: [SHIFT], participants: [PARTICIPANT], ...options });
+  return renderWorkerApp({
+    now: '2027-03-08 08:52',
+    shifts: [SHIFT],
+    participants: [PARTICIPANT],
+    ...options,
+  });
 }
 
 function renderShiftDetail(shift, options) {
-  return renderHome({ shifts: [shift], route: { name: 'ShiftDetail', params: { shiftId: shift.id } }, ...options });
+  return renderHome({
+    shifts: [shift],
+    route: { name: 'ShiftDetail', params: { shiftId: shift.id } },
+    ...options,
+  });
 }
 
 describe('Worker home', () => {
@@ -41,7 +50,9 @@ describe('Worker home', () => {
   });
 
   test('lists shifts up to 14 days ahead', async () => {
-    await renderHome({ shifts: [SHIFT, buildShift({ start: '2027-03-22 09:00' }), buildShift({ start: '2027-03-23 09:00' })] });
+    await renderHome({
+      shifts: [SHIFT, buildShift({ start: '2027-03-22 09:00' }), buildShift({ start: '2027-03-23 09:00' })],
+    });
 
     expect(getButton(/Monday 22 March/)).toBeOnTheScreen();
     expect(queryButton(/Tuesday 23 March/)).toBeNull();
@@ -52,7 +63,9 @@ describe('Worker home', () => {
 
     await pressButton('Directions');
 
-    expect(services.links.openedLinks).toMatchObject([{ type: 'directions', address: '14 Banksia St, Marrickville' }]);
+    expect(services.links.openedLinks).toMatchObject([
+      { type: 'directions', address: '14 Banksia St, Marrickville' },
+    ]);
   });
 
   test('says that the clocks change during an overnight shift', async () => {
@@ -177,7 +190,8 @@ describe("with last night's shift still open", () => {
 });
 
 describe('location access', () => {
-  const renderWithAccess = (status) => renderHome({ arrange: ({ services }) => services.location.setAccessStatus(status) });
+  const renderWithAccess = (status) =>
+    renderHome({ arrange: ({ services }) => services.location.setAccessStatus(status) });
 
   test('allowed from Home adds the position to a clock-in', async () => {
     const { server } = await renderWithAccess('undetermined');

@@ -12,7 +12,12 @@ const CACHE_WRITE_DELAY_MS = 2000;
 const getButton = (name) => screen.getByRole('button', { name });
 
 async function renderHome(options) {
-  const app = await renderWorkerApp({ now: '2027-03-08 08:58', shifts: [SHIFT], participants: [PARTICIPANT], ...options });
+  const app = await renderWorkerApp({
+    now: '2027-03-08 08:58',
+    shifts: [SHIFT],
+    participants: [PARTICIPANT],
+    ...options,
+  });
   await app.advanceTime(CACHE_WRITE_DELAY_MS);
   return app;
 }
