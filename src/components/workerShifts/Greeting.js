@@ -6,6 +6,7 @@ import { useSession } from '../../hooks/useSession';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getLocalDate, getLocalTime } from '../../utils/dateTime';
 import { formatDate } from '../../utils/dateTimeFormat';
+import { getFirstName } from '../../utils/names';
 
 function getSalutation(localTime) {
   if (localTime < '12:00') {
@@ -16,7 +17,7 @@ function getSalutation(localTime) {
 
 export function Greeting({ now }) {
   const timeZone = useTimeZone();
-  const [firstName] = useSession().user.name.split(' ');
+  const firstName = getFirstName(useSession().user.name);
 
   return (
     <View style={styles.greeting}>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card, EmptyState, FadeIn, QueryState, Screen } from '../../components';
 import { NotificationPermissionCard } from '../../components/alerts/NotificationPermissionCard';
 import { OpenOffersCard } from '../../components/cover/OpenOffersCard';
+import { UnsentIncidentCard } from '../../components/incidents/UnsentIncidentCard';
 import { QueueNotices } from '../../components/offline/QueueNotices';
 import { FeaturedShift } from '../../components/workerShifts/FeaturedShift';
 import { FinishedShiftCard } from '../../components/workerShifts/FinishedShiftCard';
@@ -31,6 +32,7 @@ export function WorkerHomeScreen() {
       {/* The offline banner takes the greeting's space, so the clock button stays on a small screen. */}
       {isOnline && <Greeting now={now} />}
       <QueueNotices now={now} updatedAt={query.dataUpdatedAt} />
+      <UnsentIncidentCard />
       <QueryState query={query} skeleton={<HomeSkeleton />} hasOfflineBanner>
         {() => <HomeSections shifts={shifts} now={now} />}
       </QueryState>

@@ -13,20 +13,12 @@ export function createQueueProcessor({ getNextEntry, sendEntry, rejectEntry }) {
   let retryTimer;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
 
-  function scheduleRetry() {
-    if (isStarted) {
-      retryTimer = setTimeout(sendWaitingEntries, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    }
-  }
-
   /** Returns whether the next entry may be sent. */
   async function attemptEntry(entryId) {
     try {
       await sendEntry(entryId);
     } catch (error) {
       if (error.kind !== 'refusal' || error.isRetryable) {
-        scheduleRetry();
         return false;
       }
       if (error.status === 401) {
@@ -49,6 +41,11 @@ export function createQueueProcessor({ getNextEntry, sendEntry, rejectEntry }) {
       canContinue = await attemptEntry(getNextEntry().id);
     }
     isSending = false;
+
+    if (isStarted && getNextEntry()) {
+      retryTimer = setTimeout(sendWaitingEntries, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    }
   }
 
   function flushEntries() {
