@@ -17,8 +17,10 @@ FORMATTED_INTEGER_PATTERN = re.compile(r"(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?")
 # An Australian mobile or landline number after a spreadsheet has stored it as a number.
 PHONE_WITHOUT_ZERO_PATTERN = re.compile(r"[23478]\d{8}")
 PHONE_WITHOUT_PLUS_PATTERN = re.compile(r"61[23478]\d{8}")
+# Tells the suburb in "8 Wattle Ave Ashfield NSW" from the street in "8 Ashfield Rd".
+AFTER_SUBURB_PATTERN = re.compile(r"\.?$|,|\s+(\d{4}|act|nsw|nt|qld|sa|tas|vic|wa)\b")
 # A failed formula, or a long number whose digits were rounded away.
-SPREADSHEET_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|[A-Z/0]+!|#+)|\d([.,]\d+)?[Ee]\+\d+")
+SPREADSHEET_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|[A-Z/0]{3,7}!)|^###+$|^\d([.,]\d+)?[Ee]\+\d+$")
 # Exports and text copied from a web page or a phone's contacts carry these.
 INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 
@@ -46,7 +48,7 @@ def restore_phone_prefix(phone: str) -> str:
 
 
 def is_spreadsheet_error(text: str) -> bool:
-    return SPREADSHEET_ERROR_PATTERN.fullmatch(text) is not None
+    return SPREADSHEET_ERROR_PATTERN.search(text) is not None
 
 
 def join_name(name: str, first_name: str, last_name: str) -> str:
@@ -56,8 +58,15 @@ def join_name(name: str, first_name: str, last_name: str) -> str:
     return name if has_last_name and name != first_name else f"{name} {last_name}".strip()
 
 
+def join_address(address: str, suburb: str) -> str:
+    """A shift shows only the address, so directions need the suburb in it."""
+    _, found_suburb, remainder = address.casefold().rpartition(suburb.casefold())
+    has_suburb = found_suburb and AFTER_SUBURB_PATTERN.match(remainder)
+    return address if has_suburb else f"{address}, {suburb}"
+
+
 def clean_row(text_by_field: dict[str, str]) -> dict[str, str]:
-    """Return the row's non-empty texts, with its name parts and its two phone columns merged."""
+    """Return the row's non-empty texts, with the parts of its name, address and phone merged."""
     texts = {field: clean_text(text) for field, text in text_by_field.items()}
     texts = {
         field: text
@@ -66,6 +75,8 @@ def clean_row(text_by_field: dict[str, str]) -> dict[str, str]:
     }
     if name := join_name(texts.pop("name", ""), texts.pop("first_name", ""), texts.pop("last_name", "")):
         texts["name"] = collapse_whitespace(name)
+    if "address" in texts and "suburb" in texts:
+        texts["address"] = join_address(texts["address"], texts["suburb"])
     if "mobile" in texts:
         texts["phone"] = texts.pop("mobile")
     for field in texts.keys() & NUMERIC_FIELDS:

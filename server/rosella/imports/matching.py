@@ -1,10 +1,13 @@
 """Matches rows to existing records, so that importing a file again adds no duplicates."""
 
+import re
 from collections import defaultdict
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 
+from rosella.fields import remove_whitespace
+from rosella.imports.cells import PHONE_FIELDS
 from rosella.imports.row_errors import RowError, RowErrorCode
 from rosella.imports.rows import ParsedRow
 from rosella.models.participant import Participant
@@ -12,6 +15,20 @@ from rosella.models.user import User
 
 PersonT = TypeVar("PersonT", User, Participant)
 ItemT = TypeVar("ItemT")
+
+
+def normalise_key(text: str) -> str:
+    """Drop letter case and punctuation, in which two spellings of a name or address differ."""
+    return " ".join(re.findall(r"\w+", re.sub("['\u2019]", "", text.casefold())))
+
+
+def is_same_value(field: str, stored_value: Any, value: Any) -> bool:
+    """An address that is only spelled differently must not clear its coordinates or move shifts."""
+    if stored_value and field == "address":
+        return normalise_key(stored_value) == normalise_key(value)
+    if stored_value and field in PHONE_FIELDS:
+        return remove_whitespace(stored_value) == remove_whitespace(value)
+    return bool(stored_value == value)
 
 
 @dataclass
@@ -26,13 +43,8 @@ class RowMatch(Generic[PersonT]):
         return {
             field: value
             for field, value in self.row.values.items()
-            if self.record is None or getattr(self.record, field) != value
+            if self.record is None or not is_same_value(field, getattr(self.record, field), value)
         }
-
-
-def normalise_key(text: str) -> str:
-    """Drop letter case, spaces and punctuation, in which two spellings of a name or address differ."""
-    return "".join(filter(str.isalnum, text.casefold()))
 
 
 def group_items(items: Iterable[ItemT], get_key: Callable[[ItemT], object]) -> dict[object, list[ItemT]]:

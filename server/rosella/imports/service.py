@@ -49,7 +49,7 @@ def import_workers(content: bytes, *, dry_run: bool, coordinator: User, now: dat
     for match in matches:
         if match.record is None:
             db.session.add(User(**match.row.values, org_id=coordinator.org_id, role=Role.WORKER))
-        elif changes := assign_values(match.record, match.row.values):
+        elif changes := assign_values(match.record, match.changed_values):
             record_audit_event(match.record, "edit", changes, actor=coordinator, now=now)
     # Apps refetch by type, so one event covers every row.
     publish_change("user", coordinator.org_id, org_id=coordinator.org_id)
@@ -70,7 +70,7 @@ def import_participants(content: bytes, *, dry_run: bool, coordinator: User, now
         for match in matches
         if match.record is None
     )
-    values_by_participant = {match.record: match.row.values for match in matches if match.record}
+    values_by_participant = {match.record: match.changed_values for match in matches if match.record}
     update_participants(values_by_participant, coordinator=coordinator, now=now)
     publish_change("participant", coordinator.org_id, org_id=coordinator.org_id)
     return preview

@@ -1,3 +1,6 @@
+import pytest
+
+from rosella.imports.cells import join_address
 from rosella.models.participant import Participant
 from tests.factories import create_participant
 from tests.helpers import list_records
@@ -20,7 +23,7 @@ def test_filled_template_sets_every_field(coordinator_client):
     (participant,) = coordinator_client.get("/participants").json["items"]
     expected_fields = {
         "name": "Grace Okafor",
-        "address": "8 Wattle Ave",
+        "address": "8 Wattle Ave, Ashfield",
         "suburb": "Ashfield",
         "supportSummary": "Uses a frame",
         "safetyAlerts": "Falls risk\nLatex",
@@ -59,6 +62,25 @@ def test_new_address_clears_the_coordinates(coordinator_client):
     import_rows(coordinator_client, "Oliver Tran,8 Wattle Ave,")
 
     assert (participant.lat, participant.lng) == (None, None)
+
+
+def test_respelled_address_keeps_the_coordinates(coordinator_client):
+    participant = create_participant(address="8 Wattle Ave, Ashfield", lat=-33.9, lng=151.1)
+
+    assert import_rows(coordinator_client, "Oliver Tran,8 WATTLE AVE. ASHFIELD,") == ["unchanged"]
+    assert participant.lat == -33.9
+
+
+@pytest.mark.parametrize(
+    ("address", "expected_address"),
+    [
+        ("8 Ashfield Rd", "8 Ashfield Rd, Ashfield"),
+        ("8 Wattle Ave, Ashfield", "8 Wattle Ave, Ashfield"),
+        ("8 Wattle Ave ASHFIELD NSW 2131", "8 Wattle Ave ASHFIELD NSW 2131"),
+    ],
+)
+def test_suburb_is_added_to_an_address_that_lacks_it(address, expected_address):
+    assert join_address(address, "Ashfield") == expected_address
 
 
 def test_namesake_with_another_ndis_number_is_new(coordinator_client):

@@ -82,6 +82,12 @@ def test_empty_cell_keeps_the_stored_value(coordinator_client):
     assert (worker.name, worker.phone) == ("Tom Walsh", "0491 570 159")
 
 
+def test_phone_without_its_spaces_is_unchanged(coordinator_client):
+    create_user("Noah Patel", phone="0491 570 157")
+
+    assert upload_file(coordinator_client, "/imports/workers", WORKERS_FILE).json["unchangedCount"] == 1
+
+
 def test_update_leaves_an_audit_event(coordinator_client):
     worker = create_user("Noah Patel")
 
