@@ -54,7 +54,7 @@ export function useImportPreview(kind, file) {
   return useQuery({
     queryKey: ['imports', kind, file.path],
     queryFn: () => uploadFile(services, { kind, file, dryRun: true }),
-    staleTime: Infinity,
+    staleTime: 'static',
     gcTime: 0,
     retry: false,
   });

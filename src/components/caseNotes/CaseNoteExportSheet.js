@@ -6,7 +6,7 @@ import { exportCaseNotes } from '../../services/api/caseNotes';
 import { getLocalDate } from '../../utils/dateTime';
 import { addLocalDays } from '../../utils/dateTimeCalendar';
 
-const PRESET_DAY_COUNTS = { 'Last 30 days': 30, 'Last 90 days': 90, 'Last 12 months': 365 };
+const PRESET_DAY_COUNTS = { '30 days': 30, '90 days': 90, '12 months': 365 };
 
 export function CaseNoteExportSheet({ participant, visible, onDismiss }) {
   const today = getLocalDate(useServices().clock.getCurrentTime(), useTimeZone());

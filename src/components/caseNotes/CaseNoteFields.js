@@ -11,20 +11,11 @@ const DRAFT_NOTICES = {
   },
 };
 
-/** The sections of the note form. Takes `form` and `draftStatus` from useCaseNoteForm. */
-export function CaseNoteFields({ form, draftStatus }) {
+/** The sections of the note form. `onChange` is called after every edit. */
+export function CaseNoteFields({ form, draftStatus, onChange }) {
   return (
     <>
       {draftStatus && <Notice announce {...DRAFT_NOTICES[draftStatus]} />}
-      <FormSection title="Category">
-        <ChoiceField
-          labelHidden
-          control={form.control}
-          name="category"
-          label="Category"
-          options={CASE_NOTE_CATEGORY_OPTIONS}
-        />
-      </FormSection>
       <FormSection title="What happened">
         <TextField
           required
@@ -32,9 +23,20 @@ export function CaseNoteFields({ form, draftStatus }) {
           control={form.control}
           name="body"
           label="Note"
-          hint="Coordinators and their other workers can read this."
-          minLineCount={8}
+          hint="Their support team can read this."
+          minLineCount={6}
           characterLimit={CASE_NOTE_CHARACTER_LIMIT}
+          onChangeText={onChange}
+        />
+      </FormSection>
+      <FormSection title="Category">
+        <ChoiceField
+          labelHidden
+          control={form.control}
+          name="category"
+          label="Category"
+          options={CASE_NOTE_CATEGORY_OPTIONS}
+          onChange={onChange}
         />
       </FormSection>
     </>

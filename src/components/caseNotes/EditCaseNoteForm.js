@@ -15,7 +15,10 @@ export function EditCaseNoteForm({ caseNote, participantName }) {
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const deadlineText = formatTimestamp(editableUntil, useCurrentTime(), useTimeZone());
-  const { form, hasUnsavedChanges, draftStatus, discardDraft } = useCaseNoteForm(id, { category, body });
+  const { form, hasUnsavedChanges, draftStatus, storeDraft, discardDraft } = useCaseNoteForm(id, {
+    category,
+    body,
+  });
   const saving = useUpdateCaseNote(id);
   const deletion = useDeleteCaseNote(id);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -40,7 +43,7 @@ export function EditCaseNoteForm({ caseNote, participantName }) {
       onDiscard={discardDraft}
     >
       <CaseNoteSubject participantName={participantName} detail={`You can edit this until ${deadlineText}`} />
-      <CaseNoteFields form={form} draftStatus={draftStatus} />
+      <CaseNoteFields form={form} draftStatus={draftStatus} onChange={storeDraft} />
       <Button
         variant="outlined"
         tone="danger"

@@ -20,7 +20,10 @@ export function NewCaseNoteForm({ participantId, participantName, shiftId = null
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const enqueueCaseNote = useEnqueueCaseNote();
-  const { form, hasUnsavedChanges, draftStatus, discardDraft } = useCaseNoteForm(participantId, EMPTY_NOTE);
+  const { form, hasUnsavedChanges, draftStatus, storeDraft, discardDraft } = useCaseNoteForm(
+    participantId,
+    EMPTY_NOTE,
+  );
   const saving = useMutation({
     mutationFn(values) {
       const createdAt = clock.getCurrentTime().toISOString();
@@ -53,7 +56,7 @@ export function NewCaseNoteForm({ participantId, participantName, shiftId = null
         participantName={participantName}
         detail={formatDate(getLocalDate(clock.getCurrentTime(), timeZone), 'long')}
       />
-      <CaseNoteFields form={form} draftStatus={draftStatus} />
+      <CaseNoteFields form={form} draftStatus={draftStatus} onChange={storeDraft} />
     </FormScreen>
   );
 }

@@ -41,10 +41,10 @@ export function ImportSummary({ preview }) {
           message="Rosella has everything in this file."
         />
       )}
-      {dateOrder in DATE_ORDER_MESSAGES && (
+      {invalidCount === 0 && dateOrder in DATE_ORDER_MESSAGES && (
         <Notice icon="calendar-question" message={DATE_ORDER_MESSAGES[dateOrder]} />
       )}
-      {ignoredColumns.length > 0 && (
+      {invalidCount === 0 && ignoredColumns.length > 0 && (
         <Notice
           tone="warning"
           icon="table-column-remove"

@@ -46,7 +46,11 @@ export function ParticipantFields({ form, hasFutureShifts }) {
           {...PROPER_NOUN_INPUT_PROPS}
           required
           icon="map-marker-outline"
-          hint={hasFutureShifts ? 'Changing it also moves their upcoming shifts at this address.' : undefined}
+          hint={
+            hasFutureShifts
+              ? 'Changing it also moves their upcoming shifts at this address.'
+              : 'Include the suburb, for directions.'
+          }
           onChangeText={clearSavedCoordinates}
           onNext={() => setFocus('suburb')}
         />
@@ -64,12 +68,13 @@ export function ParticipantFields({ form, hasFutureShifts }) {
           {...getFieldProps('safetyAlerts')}
           multiline
           minLineCount={2}
-          hint="One on each line, like “Peanut allergy: EpiPen is in the top drawer”. Workers see these first."
+          placeholder="Peanut allergy: EpiPen is in the top drawer"
+          hint="One on each line. Shown first."
         />
         <TextField
           {...getFieldProps('supportSummary')}
           multiline
-          hint="What a worker should know before their first shift."
+          placeholder="What a worker should know before their first shift"
         />
       </FormSection>
       <FormSection title="In an emergency">

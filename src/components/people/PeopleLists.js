@@ -50,7 +50,7 @@ export function UserList({ searchText, onAdd }) {
   const pendingNotice = (
     <Notice
       icon="account-clock-outline"
-      title={`${formatCount(pendingCount, 'worker')} can’t sign in yet`}
+      title={formatCount(pendingCount, 'pending worker')}
       action={{ label: 'Invite and activate', onPress: () => navigation.navigate('InviteWorkers') }}
     />
   );

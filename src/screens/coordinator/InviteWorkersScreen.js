@@ -80,7 +80,7 @@ export function InviteWorkersScreen({ navigation }) {
   const header = (
     <>
       <Card>
-        <Text>Each worker gets an email telling them how to sign in.</Text>
+        <Text>Each worker is emailed how to sign in.</Text>
         <SwitchRow
           label="Activate now"
           hint="They can sign in and be rostered straight away."
