@@ -14,5 +14,5 @@ test('Acceptance check 11: Location denied', async ({ organisation, openApp, clo
   await expect(workerPage.getByText('Clocked in 08:58', { exact: true })).toBeVisible();
   const coordinatorPage = await openApp(organisation.coordinator);
   await openTab(coordinatorPage, 'Timesheets');
-  await expect(coordinatorPage.getByText('No location')).toBeVisible();
+  await expect(coordinatorPage.getByRole('button', { name: /^Mia Rossi.*No location/ })).toBeVisible();
 });

@@ -15,7 +15,7 @@ async function arrangeWeek({ organisation, account: worker, clock }, participant
   const oliver = await organisation.addParticipant({
     supportSummary:
       'Uses a picture board. Give ten minutes’ notice before leaving the house. Swims on Wednesdays.',
-    safetyAlerts: 'Peanut allergy\nEpiPen is in the kitchen’s top drawer.',
+    safetyAlerts: 'Peanut allergy: EpiPen is in the kitchen’s top drawer.',
     ...participantFields,
   });
   const grace = await organisation.addParticipant({

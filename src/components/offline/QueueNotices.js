@@ -86,7 +86,7 @@ function ReviewNotice({ entry, now }) {
       announce
       icon="account-clock-outline"
       title={`${formatEntrySubject([entry])} was sent for review`}
-      message={`${reason} Your coordinator has your time with ${entry.participantName} (${timestamp}) and will check it.`}
+      message={`${entry.participantName}, ${timestamp}. ${reason} Your coordinator will check it.`}
       action={{ label: 'Got it', onPress: () => discardEntry.mutate(entry.id) }}
     />
   );

@@ -1,4 +1,6 @@
-import { Button, Columns } from '..';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row } from '..';
 import { useClockRecorder } from '../../hooks/useClockRecorder';
 import { useShiftActions } from '../../hooks/useShiftActions';
 import { getAvailableClockKind } from '../../utils/clockState';
@@ -19,10 +21,10 @@ export function FeaturedShift({ shift, otherShifts, now }) {
       <RoundClockButton shift={shift} now={now} onClock={recordClockEvent} />
       <ClockStatus shift={shift} failedKind={failedKind} />
       {shift.status === 'in_progress' && (
-        <Columns>
-          <Button variant="outlined" {...caseNoteAction} />
-          <Button variant="outlined" {...incidentAction} />
-        </Columns>
+        <Row wrap gap="md">
+          <Button variant="outlined" style={styles.action} {...caseNoteAction} />
+          <Button variant="outlined" style={styles.action} {...incidentAction} />
+        </Row>
       )}
       {otherShifts.map((otherShift) => (
         <OtherShiftCard key={otherShift.id} shift={otherShift} now={now} onClock={recordClockEvent} />
@@ -31,3 +33,7 @@ export function FeaturedShift({ shift, otherShifts, now }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

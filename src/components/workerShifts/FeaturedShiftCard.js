@@ -12,6 +12,7 @@ import {
   formatTimeSince,
   formatTimeUntil,
 } from '../../utils/dateTimeFormat';
+import { FeaturedName } from './FeaturedName';
 import { ShiftFacts } from './ShiftFacts';
 
 function getTimingTag(shift, now, timeZone) {
@@ -60,17 +61,13 @@ export function FeaturedShiftCard({ shift, now }) {
         <Row gap="md">
           <Avatar name={shift.participantName} size={48} />
           <View style={styles.text}>
-            <Text variant="featured" tone="primary">
-              {shift.participantName}
-            </Text>
-            <Row wrap style={styles.times}>
-              <Text variant="bodyLargeStrong" tabular style={styles.shrink}>
+            <FeaturedName name={shift.participantName} />
+            <Text variant="bodyLarge" tone="secondary">
+              <Text variant="bodyLargeStrong" tabular>
                 {timesText}
               </Text>
-              <Text variant="bodyLarge" tone="secondary">
-                {`· ${formatDuration(getMinutesBetween(shift.start, shift.end))}`}
-              </Text>
-            </Row>
+              {startsToday && ` · ${formatDuration(getMinutesBetween(shift.start, shift.end))}`}
+            </Text>
           </View>
         </Row>
       </Touchable>
@@ -91,7 +88,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.featured,
   },
   text: { flex: 1 },
-  times: { columnGap: SPACING.xs, rowGap: 0 },
-  shrink: { flexShrink: 1 },
   facts: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -13,7 +13,7 @@ export function MissingClockEventNotice({ shift }) {
 
   return (
     <Notice
-      tone="danger"
+      tone="warning"
       icon="timer-off-outline"
       title={`${hasClockIn ? 'No clock-out' : 'No clock-in'} on ${dateText}`}
       message={

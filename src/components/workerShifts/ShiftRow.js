@@ -25,9 +25,7 @@ export function ShiftRow({ shift, ...rowProps }) {
           <Text variant="caption" tone="secondary">
             {formatDate(date, 'weekday')}
           </Text>
-          <Text variant="screenTitle" tabular>
-            {formatDate(date, 'day')}
-          </Text>
+          <Text variant="screenTitle">{formatDate(date, 'day')}</Text>
         </View>
       }
       {...rowProps}

@@ -1,15 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, IconRow, Row, ShiftStatusTag, Text } from '..';
 import { useTimeZone } from '../../hooks/useTimeZone';
+import { getClockState } from '../../utils/clockState';
 import { formatClockedDuration } from '../../utils/clockText';
 import { formatShiftTimes, formatTimeRange } from '../../utils/dateTimeFormat';
+import { FeaturedName } from './FeaturedName';
 import { ShiftFacts } from './ShiftFacts';
 
 /** The first card of the shift detail screen. */
 export function ShiftSummaryCard({ shift, now }) {
+  const navigation = useNavigation();
   const timeZone = useTimeZone();
   const { clockedInAt, clockedOutAt } = shift;
+  const status = getClockState(shift, now) === 'clock_in_closed' ? 'missed' : shift.status;
+  const timesheetAction = {
+    label: 'Timesheet',
+    onPress: () => navigation.navigate('TimesheetEntry', { shiftId: shift.id }),
+  };
 
   return (
     <Card featured>
@@ -17,19 +26,17 @@ export function ShiftSummaryCard({ shift, now }) {
         <Avatar name={shift.participantName} size={48} />
         <Row spread wrap style={styles.heading}>
           <View style={styles.text}>
-            <Text variant="featured" tone="primary">
-              {shift.participantName}
-            </Text>
+            <FeaturedName name={shift.participantName} />
             <Text variant="bodyStrong" tabular>
               {formatShiftTimes(shift, now, timeZone)}
             </Text>
           </View>
-          <ShiftStatusTag status={shift.status} />
+          <ShiftStatusTag status={status} />
         </Row>
       </Row>
       {clockedInAt && clockedOutAt && (
-        <IconRow icon="clock-check-outline">
-          {`Clocked ${formatTimeRange(clockedInAt, clockedOutAt, timeZone)} · ${formatClockedDuration(shift)}`}
+        <IconRow icon="clock-check-outline" action={!shift.isWaitingToSend && timesheetAction}>
+          {`${formatTimeRange(clockedInAt, clockedOutAt, timeZone)} · ${formatClockedDuration(shift)}`}
         </IconRow>
       )}
       <ShiftFacts shift={shift} />

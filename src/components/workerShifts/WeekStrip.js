@@ -81,7 +81,7 @@ function DayCell({ date, shifts, isToday, onPress }) {
       <Text variant="caption" {...textProps}>
         {formatDate(date, 'weekday')}
       </Text>
-      <Text variant="bodyStrong" tabular {...textProps}>
+      <Text variant="bodyStrong" {...textProps}>
         {formatDate(date, 'day')}
       </Text>
       <Icon name={icon} tone={tone} size={18} />
