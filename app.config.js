@@ -78,6 +78,9 @@ function readBuildSettings(environment) {
 
 module.exports = function createAppConfig() {
   const settings = readBuildSettings(process.env);
+  // Firebase's plugins stop a build that lacks its Google services file, which a release must have.
+  const hasCrashlytics =
+    settings.isRelease || Boolean(settings.androidGoogleServicesFile ?? settings.iosGoogleServicesFile);
 
   return {
     name: settings.name,
@@ -115,7 +118,7 @@ module.exports = function createAppConfig() {
       './plugins/withDocumentsExcludedFromBackup',
       // Firebase's Swift package supports only dynamic linkage.
       ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-      ...(settings.isRelease ? CRASHLYTICS_PLUGINS : []),
+      ...(hasCrashlytics ? CRASHLYTICS_PLUGINS : []),
     ],
     extra: { apiUrl: settings.apiUrl },
   };

@@ -21,7 +21,7 @@ const EMPTY_STATE_BY_ROLE = {
     tabName: 'Home',
   },
   coordinator: {
-    message: 'Sick calls, late clock-ins and incidents will appear here.',
+    message: 'Sick calls, late clock-ins, missed shifts and incidents will appear here.',
     actionLabel: 'See the roster',
     tabName: 'Roster',
   },

@@ -11,8 +11,8 @@ const RESOURCES_BY_CHANGE_TYPE = {
   case_note: ['caseNotes'],
   user: ['users', 'me', 'shifts', 'cover'],
   participant: ['participants', 'shifts', 'cover'],
-  time_off: ['timeOff', 'cover'],
-  organisation: ['me', 'shifts', 'timesheets', 'incidents'],
+  time_off: ['timeOff', 'cover', 'shifts'],
+  organisation: ['me', 'publicHolidays', 'shifts', 'timesheets', 'incidents'],
 };
 const ALL_RESOURCES = Object.values(RESOURCES_BY_CHANGE_TYPE).flat();
 
