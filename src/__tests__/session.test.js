@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildShift } from '../../jest/builders/shifts';
 import { WORKER } from '../../jest/fixtures';
+import { enterText, pressRadio, selectOption } from '../../jest/formActions';
 import {
   flushUpdates,
   getTab,
@@ -25,10 +26,6 @@ function updateWorker({ server }, fields) {
 async function listCachedQueryKeys({ services }) {
   const keys = await services.storage.getAllKeys();
   return keys.filter((key) => key.startsWith('queries/'));
-}
-
-function chooseOption(name) {
-  return flushUpdates(() => fireEvent.press(screen.getByRole('radio', { name })));
 }
 
 async function signOut() {
@@ -144,7 +141,7 @@ describe('Sign out', () => {
 describe('Settings', () => {
   test('keeps the chosen appearance after a restart', async () => {
     const app = await renderWorkerApp({ route: { name: 'More' } });
-    await chooseOption('Dark');
+    await pressRadio('Dark');
 
     await app.restart();
     await openTab('More');
@@ -155,18 +152,17 @@ describe('Settings', () => {
   test('shows a saved time zone', async () => {
     await renderCoordinatorApp({ route: { name: 'Settings' } });
     await pressButton('Organisation');
-    await pressButton('Time zone, Sydney');
-    await chooseOption('Perth');
+    await selectOption('Time zone', 'Perth');
 
     await pressButton('Save organisation');
 
-    expect(screen.getByText('Perth time')).toBeOnTheScreen();
+    expect(screen.getByText('Perth time zone')).toBeOnTheScreen();
   });
 
   test('keeps the edited name after a failed save', async () => {
     const app = await renderCoordinatorApp({ route: { name: 'OrganisationEditor' } });
     app.server.refuse('PATCH /organisation', { status: 503, code: 'service_unavailable' });
-    fireEvent.changeText(screen.getByLabelText('Organisation name'), 'Wattle Care');
+    await enterText('Organisation name', 'Wattle Care');
     await pressButton('Save organisation');
     app.server.stopRefusing();
 

@@ -1,14 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ORGANISATION, WORKER } from '../../jest/fixtures';
-import { flushUpdates, getTab, pressButton, renderApp } from '../../jest/renderApp';
+import { enterText } from '../../jest/formActions';
+import { getTab, pressButton, renderApp } from '../../jest/renderApp';
 
 const NOT_LINKED = { status: 403, code: 'account_not_linked', details: { status: 'not_invited' } };
 const INVALID_CODE = { status: 401, code: 'invalid_code' };
-
-function enterText(label, text) {
-  return flushUpdates(() => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 function listRequestBodies({ server }, path) {
   return server.requests.filter((request) => request.path === path).map(({ body }) => body);

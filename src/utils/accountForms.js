@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-
 import {
   zCodeRequest,
   zCreateOrganisationRequest,
   zUpdateOrganisationRequest,
 } from '../services/api/generated/schemas';
+import { createFormResolver } from './formResolver';
 
 const FIELD_MESSAGES = {
   email: 'Enter a complete email address.',
@@ -13,19 +12,9 @@ const FIELD_MESSAGES = {
   timeZone: 'Choose a time zone.',
 };
 
-function getFieldMessage({ code, maximum, path }) {
-  return code === 'too_big' ? `Use ${maximum} characters or fewer.` : FIELD_MESSAGES[path[0]];
-}
-
-/** Validates trimmed values with a generated request `schema`. Keyboards add a space after a suggestion. */
-function createResolver(schema) {
-  const resolveValues = zodResolver(schema, { error: getFieldMessage });
-  return (values, ...resolverArguments) => {
-    const trimmedEntries = Object.entries(values).map(([name, value]) => [name, value?.trim()]);
-    return resolveValues(Object.fromEntries(trimmedEntries), ...resolverArguments);
-  };
-}
-
-export const signInResolver = createResolver(zCodeRequest);
-export const newOrganisationResolver = createResolver(zCreateOrganisationRequest.omit({ code: true }));
-export const organisationResolver = createResolver(zUpdateOrganisationRequest);
+export const signInResolver = createFormResolver(zCodeRequest, FIELD_MESSAGES);
+export const organisationResolver = createFormResolver(zUpdateOrganisationRequest, FIELD_MESSAGES);
+export const newOrganisationResolver = createFormResolver(
+  zCreateOrganisationRequest.omit({ code: true }),
+  FIELD_MESSAGES,
+);

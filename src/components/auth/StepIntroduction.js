@@ -19,6 +19,6 @@ export function StepIntroduction({ icon, tone = 'info', title, children }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
+  container: { gap: SPACING.sm, paddingBottom: SPACING.md },
   title: { marginTop: SPACING.sm },
 });

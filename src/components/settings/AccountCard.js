@@ -11,9 +11,9 @@ export function AccountCard() {
   return (
     <Card featured>
       <Row gap="md">
-        <Avatar name={user.name} size={56} tone="info" />
+        <Avatar name={user.name} size={48} tone="info" />
         <View style={styles.identity}>
-          <Text variant="featured" tone="primary">
+          <Text variant="screenTitle" tone="primary">
             {user.name}
           </Text>
           <Text tone="secondary">{ROLE_LABELS[user.role]}</Text>

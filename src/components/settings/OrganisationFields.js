@@ -21,7 +21,7 @@ export function OrganisationFields({ form, onNameNext }) {
         label="Time zone"
         icon="earth"
         required
-        hint="Rosters and timesheets use this time zone."
+        hint="Used for rosters and timesheets."
         options={listTimeZoneOptions([form.formState.defaultValues.timeZone, getPhoneTimeZone()])}
       />
     </>

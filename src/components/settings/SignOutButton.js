@@ -10,9 +10,9 @@ import { describeUnsentItems } from '../../utils/signOutText';
 export function SignOutButton() {
   const signOut = useSignOut();
   const entries = useQueueEntries();
-  const draftCount = useStore(useStores().draftStore, (state) => Object.keys(state.drafts).length);
+  const drafts = useStore(useStores().draftStore, (state) => state.drafts);
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsentItems = describeUnsentItems({ entries, draftCount });
+  const unsentItems = describeUnsentItems({ entries, drafts });
 
   return (
     <Card padded={false}>

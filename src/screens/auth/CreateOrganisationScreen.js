@@ -49,7 +49,7 @@ export function CreateOrganisationScreen({ navigation, route }) {
       <FormSection title="Your organisation">
         <OrganisationFields form={form} onNameNext={() => form.setFocus('coordinatorName')} />
       </FormSection>
-      <FormSection title="You, its first coordinator">
+      <FormSection title="You, the coordinator">
         <TextField
           control={form.control}
           name="coordinatorName"
@@ -64,7 +64,7 @@ export function CreateOrganisationScreen({ navigation, route }) {
           control={form.control}
           label="Your email"
           required
-          hint="You sign in with a code sent to this address."
+          hint="We’ll send your sign-in code here."
           returnKeyType="done"
         />
       </FormSection>

@@ -16,7 +16,7 @@ export function SettingsScreen({ navigation }) {
         <ListRow
           icon="domain"
           title="Organisation"
-          subtitle={`${formatTimeZone(organisation.timeZone)} time`}
+          subtitle={`${formatTimeZone(organisation.timeZone)} time zone`}
           onPress={() => navigation.navigate('OrganisationEditor')}
         />
         <Divider />
