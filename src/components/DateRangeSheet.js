@@ -1,22 +1,13 @@
 import { useState } from 'react';
 
 import { useIsOnline } from '../hooks/useIsOnline';
-import { getDaysBetween } from '../utils/dateTimeCalendar';
+import { getRangeError } from '../utils/dateRange';
 import { Button } from './Button';
 import { ChoiceChips } from './ChoiceChips';
 import { DateInput } from './DateTimeFields';
 import { Columns } from './Row';
 import { SaveNotice } from './SaveNotice';
 import { Sheet } from './Sheet';
-
-const MAX_RANGE_DAYS = 366;
-
-function getRangeError({ from, to }) {
-  if (to < from) {
-    return 'Choose a date on or after the first one.';
-  }
-  return getDaysBetween(from, to) > MAX_RANGE_DAYS ? 'Choose a year or less.' : undefined;
-}
 
 function OpenDateRangeSheet({
   title = 'Choose dates',

@@ -26,6 +26,7 @@ import {
 } from '../../utils/dateTimeFormat';
 import { NO_WORKER_NAME } from '../../utils/rosterRows';
 import { formatNoticeGiven } from '../../utils/shiftEditorText';
+import { ShiftHistory } from '../timesheets/ShiftHistory';
 import { SeriesSummary } from './SeriesSummary';
 
 function CancellationCard({ shift, timeZone }) {
@@ -105,6 +106,7 @@ export function ReadOnlyShift({ shiftQuery, onDuplicate }) {
       {shift.series && <SeriesSummary series={shift.series} />}
       {hasTimesheet && <ClockTimesCard shift={shift} timeZone={timeZone} />}
       {shift.cancelledAt && <CancellationCard shift={shift} timeZone={timeZone} />}
+      <ShiftHistory shiftId={shift.id} />
     </Screen>
   );
 }

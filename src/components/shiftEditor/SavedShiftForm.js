@@ -9,6 +9,7 @@ import { getLocalDate } from '../../utils/dateTime';
 import { formatShiftResult } from '../../utils/shiftEditorText';
 import { buildShiftFields, getChangedShiftFields } from '../../utils/shiftForm';
 import { isShiftEditable } from '../../utils/shiftStatus';
+import { ShiftHistory } from '../timesheets/ShiftHistory';
 import { DeleteShiftButton } from './DeleteShiftButton';
 import { ReadOnlyShift } from './ReadOnlyShift';
 import { SeriesScopeSheet } from './SeriesScopeSheet';
@@ -98,6 +99,7 @@ export function SavedShiftForm({ shiftQuery, users, participants, onDuplicate, o
         {shift.series && <SeriesSummary series={shift.series} />}
       </ShiftTimesSection>
       <ShiftDetailSections form={form} participants={participants} />
+      <ShiftHistory shiftId={shift.id} />
       <SeriesScopeSheet
         visible={changesAwaitingScope !== null}
         onSelect={(scope) => saveChanges(changesAwaitingScope, scope)}

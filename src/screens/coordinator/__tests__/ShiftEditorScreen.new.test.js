@@ -89,6 +89,31 @@ describe('times', () => {
   });
 });
 
+describe('a conflict', () => {
+  const conflict = {
+    code: 'shift_conflict',
+    participantName: 'Grace Okafor',
+    start: toInstant('2027-03-08 12:00'),
+    end: toInstant('2027-03-08 15:00'),
+  };
+  const candidates = [{ id: WORKER.id, reasons: [conflict], warnings: [] }];
+
+  test('blocks a one-off shift and names the other shift', async () => {
+    await renderNewShift({ candidates });
+
+    expect(screen.getByText('Grace Okafor, Mon 12:00 – 15:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Save shift')).toBeDisabled();
+  });
+
+  test('does not block a series', async () => {
+    await renderNewShift({ candidates });
+
+    await pressRadio('Weekly');
+
+    expect(screen.getByLabelText('Save shift')).toBeEnabled();
+  });
+});
+
 describe('saving', () => {
   test('the roster moves to the saved shift’s week', async () => {
     await renderNewShift({ date: '2027-03-17' });
