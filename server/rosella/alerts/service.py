@@ -1,15 +1,16 @@
 """The alert outbox and feed."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, insert, select, update
 
 from rosella.alerts.schemas import AlertListResponse
 from rosella.alerts.tasks import deliver_alerts
 from rosella.alerts.titles import TITLE_BY_KIND
 from rosella.database import db
-from rosella.emails.service import queue_emails
+from rosella.emails.service import NewEmail, queue_emails
 from rosella.live_updates import list_coordinator_ids
 from rosella.models.alert import Alert, AlertKind
 from rosella.models.base import create_id
@@ -21,6 +22,57 @@ from rosella.task_queue import enqueue_after_commit, get_replay_cutoff
 MAX_REPLAY_COUNT = 5000
 
 
+@dataclass(frozen=True)
+class NewAlert:
+    user_id: str
+    kind: AlertKind
+    ref_id: str
+    # It reaches lock screens and inboxes, so it holds no participant name, address, note or incident text.
+    body: str
+    # An urgent alert is also emailed.
+    is_urgent: bool
+
+
+def queue_alert_emails(alerts: list[NewAlert], now: datetime) -> None:
+    statement = select(User.id, User.email).where(
+        User.id.in_([alert.user_id for alert in alerts]), User.active
+    )
+    email_by_user_id = {row.id: row.email for row in db.session.execute(statement)}
+    emails = [
+        NewEmail(
+            email_by_user_id[alert.user_id],
+            f"Rosella: {TITLE_BY_KIND[alert.kind]}",
+            f"{alert.body}\n\nOpen Rosella for the details.\n",
+        )
+        for alert in alerts
+        if alert.user_id in email_by_user_id
+    ]
+    queue_emails(emails, now=now)
+
+
+def write_alerts(alerts: list[NewAlert], *, now: datetime) -> None:
+    """Add the alerts to the open transaction, and deliver them after its commit."""
+    if not alerts:
+        return
+    alert_ids = [create_id() for _alert in alerts]
+    rows = [
+        {
+            "id": alert_id,
+            "user_id": alert.user_id,
+            "kind": alert.kind,
+            "ref_id": alert.ref_id,
+            "title": TITLE_BY_KIND[alert.kind],
+            "body": alert.body,
+            "created_at": now,
+        }
+        for alert_id, alert in zip(alert_ids, alerts, strict=True)
+    ]
+    db.session.execute(insert(Alert), rows)
+    enqueue_after_commit(deliver_alerts, alert_ids)
+    if urgent_alerts := [alert for alert in alerts if alert.is_urgent]:
+        queue_alert_emails(urgent_alerts, now)
+
+
 def alert_users(
     user_ids: Sequence[str],
     kind: AlertKind,
@@ -30,25 +82,7 @@ def alert_users(
     now: datetime,
     is_urgent: bool = False,
 ) -> None:
-    """Write one alert for each user in the open transaction. An urgent alert is also emailed.
-
-    `body` reaches lock screens and inboxes, so it must hold no participant name, address, note or
-    incident text.
-    """
-    if not user_ids:
-        return
-    title = TITLE_BY_KIND[kind]
-    alerts = [
-        Alert(
-            id=create_id(), user_id=user_id, kind=kind, ref_id=ref_id, title=title, body=body, created_at=now
-        )
-        for user_id in user_ids
-    ]
-    db.session.add_all(alerts)
-    enqueue_after_commit(deliver_alerts, [alert.id for alert in alerts])
-    if is_urgent:
-        recipients = list(db.session.scalars(select(User.email).where(User.id.in_(user_ids), User.active)))
-        queue_emails(recipients, f"Rosella: {title}", f"{body}\n\nOpen Rosella for the details.\n", now=now)
+    write_alerts([NewAlert(user_id, kind, ref_id, body, is_urgent) for user_id in user_ids], now=now)
 
 
 def alert_coordinators(

@@ -54,7 +54,7 @@ def clock_out(event: ClockEvent, worker: User, entry: TimesheetEntry) -> None:
 
 
 def request_review(event: ClockEvent, worker: User) -> None:
-    body = f"{worker.name}'s clock-{event.kind} doesn't fit the roster for {format_shift_times(event.shift)}."
+    body = f"{worker.name}’s clock-{event.kind} doesn’t fit the roster for {format_shift_times(event.shift)}."
     alert_coordinators(
         event.org_id, AlertKind.CLOCK_EVENT_REVIEW, event.shift_id, body, now=event.server_time
     )

@@ -1,8 +1,9 @@
 """Writes the email outbox."""
 
+from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, insert, select
 
 from rosella.database import db
 from rosella.emails.tasks import send_due_emails
@@ -10,12 +11,18 @@ from rosella.models.outbound_email import OutboundEmail
 from rosella.task_queue import enqueue_after_commit
 
 
-def queue_emails(recipients: list[str], subject: str, text: str, *, now: datetime) -> None:
-    db.session.add_all(
-        OutboundEmail(recipient=recipient, subject=subject, text=text, created_at=now, next_attempt_at=now)
-        for recipient in recipients
-    )
-    enqueue_after_commit(send_due_emails)
+@dataclass(frozen=True)
+class NewEmail:
+    recipient: str
+    subject: str
+    text: str
+
+
+def queue_emails(emails: list[NewEmail], *, now: datetime) -> None:
+    if emails:
+        rows = [{**vars(email), "created_at": now, "next_attempt_at": now} for email in emails]
+        db.session.execute(insert(OutboundEmail), rows)
+        enqueue_after_commit(send_due_emails)
 
 
 def replay_unsent_emails(now: datetime) -> None:

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from rosella.audit import record_audit_event
 from rosella.database import db
-from rosella.emails.service import queue_emails
+from rosella.emails.service import NewEmail, queue_emails
 from rosella.errors import RateLimitedError, RuleError
 from rosella.models.audit_event import AuditEvent
 from rosella.models.user import User, UserStatus
@@ -53,4 +53,4 @@ def send_invites(users: Sequence[User], *, coordinator: User, now: datetime) -> 
         "Open the Rosella app and sign in with this email address. "
         "We'll email you a code, so there is no password to remember.\n"
     )
-    queue_emails([user.email for user in users], "You're invited to Rosella", text, now=now)
+    queue_emails([NewEmail(user.email, "You're invited to Rosella", text) for user in users], now=now)

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
 
-from rosella.alerts.service import alert_users
+from rosella.alerts.service import NewAlert, write_alerts
 from rosella.database import db
 from rosella.live_updates import list_coordinator_ids
 from rosella.local_time import format_interval
@@ -24,13 +24,13 @@ class AlertTemplate:
     body: str
 
 
-ASSIGNED = AlertTemplate(AlertKind.SHIFT_ASSIGNED, "You're rostered for {shifts}.")
-REMOVED = AlertTemplate(AlertKind.SHIFT_CHANGED, "You're no longer rostered for {shifts}.")
+ASSIGNED = AlertTemplate(AlertKind.SHIFT_ASSIGNED, "You’re rostered for {shifts}.")
+REMOVED = AlertTemplate(AlertKind.SHIFT_CHANGED, "You’re no longer rostered for {shifts}.")
 CANCELLED = AlertTemplate(AlertKind.SHIFT_CHANGED, "Cancelled: {shifts}.")
 EDITED = AlertTemplate(AlertKind.SHIFT_CHANGED, "Check the new details for {shifts}.")
-COVER_NEEDED = AlertTemplate(AlertKind.COVER_NEEDED, "{worker} can't attend {shifts}.")
+COVER_NEEDED = AlertTemplate(AlertKind.COVER_NEEDED, "{worker} can’t attend {shifts}.")
 COVER_FILLED = AlertTemplate(AlertKind.COVER_FILLED, "{worker} is covering {shifts}.")
-MISSED = AlertTemplate(AlertKind.SHIFT_MISSED, "{worker} didn't clock in for {shifts}.")
+MISSED = AlertTemplate(AlertKind.SHIFT_MISSED, "{worker} didn’t clock in for {shifts}.")
 
 WORKER_TEMPLATE_BY_EVENT = {
     ShiftEvent.ASSIGN: ASSIGNED,
@@ -73,6 +73,8 @@ def format_body(template: AlertTemplate, changes: list[AppliedChange]) -> str:
         shifts = format_interval(first_change.previous_start, first_change.previous_end, zone)
     if other_count := len(changes) - 1:
         shifts += f" and {other_count} more {'shift' if other_count == 1 else 'shifts'}"
+    if "{worker}" not in template.body:
+        return template.body.format(shifts=shifts)
     worker = db.session.get_one(User, first_change.shift.worker_id or first_change.previous_worker_id)
     return template.body.format(shifts=shifts, worker=worker.name)
 
@@ -94,6 +96,7 @@ def alert_about_changes(changes: list[AppliedChange], *, actor: User | None, now
         for recipient_id, template in list_recipients(change, actor, coordinator_ids):
             groups_by_recipient[recipient_id][template].append(change)
 
+    alerts = []
     for recipient_id, groups in groups_by_recipient.items():
         first_template, first_group = next(iter(groups.items()))
         kind = first_template.kind if len(groups) == 1 else AlertKind.SHIFT_CHANGED
@@ -101,4 +104,5 @@ def alert_about_changes(changes: list[AppliedChange], *, actor: User | None, now
         is_urgent = kind != AlertKind.COVER_FILLED and any(
             is_change_urgent(change, now) for group in groups.values() for change in group
         )
-        alert_users([recipient_id], kind, first_group[0].shift.id, body, now=now, is_urgent=is_urgent)
+        alerts.append(NewAlert(recipient_id, kind, first_group[0].shift.id, body, is_urgent))
+    write_alerts(alerts, now=now)

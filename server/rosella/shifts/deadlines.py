@@ -39,7 +39,7 @@ def alert_late_clock_ins(now: datetime) -> None:
     ):
         shift.deadline_alerted_at = now
         worker = db.session.get_one(User, shift.worker_id)
-        body = f"{worker.name} hasn't clocked in for {format_shift_times(shift)}."
+        body = f"{worker.name} hasn’t clocked in for {format_shift_times(shift)}."
         alert_coordinators(shift.org_id, AlertKind.LATE_CLOCK_IN, shift.id, body, now=now, is_urgent=True)
 
 
@@ -72,7 +72,7 @@ def alert_overdue_clock_outs(now: datetime) -> None:
     ):
         shift.deadline_alerted_at = now
         worker = db.session.get_one(User, shift.worker_id)
-        body = f"You haven't clocked out of {format_shift_times(shift)}."
+        body = f"You haven’t clocked out of {format_shift_times(shift)}."
         alert_users([worker.id], AlertKind.CLOCK_OUT_OVERDUE, shift.id, body, now=now)
 
 

@@ -81,7 +81,7 @@ def test_worker_gets_one_alert_for_the_series(coordinator_client, worker):
     create_series(coordinator_client, worker)
 
     assert [alert.body for alert in list_alerts(worker)] == [
-        "You're rostered for Mon 8 March, 09:00 – 13:00 and 3 more shifts."
+        "You’re rostered for Mon 8 March, 09:00 – 13:00 and 3 more shifts."
     ]
 
 

@@ -139,5 +139,5 @@ def test_email_names_neither_the_participant_nor_the_address(coordinator_client,
 
     assert (
         sent_emails[0].body
-        == "You're rostered for Mon 8 March, 09:00 – 13:00.\n\nOpen Rosella for the details.\n"
+        == "You’re rostered for Mon 8 March, 09:00 – 13:00.\n\nOpen Rosella for the details.\n"
     )
