@@ -2,6 +2,7 @@
 
 from datetime import datetime
 
+from dev.seed.alerts import seed_alerts
 from dev.seed.case_notes import seed_case_notes
 from dev.seed.cover import seed_cover
 from dev.seed.incidents import seed_incidents
@@ -18,6 +19,13 @@ def seed_demo_provider(now: datetime) -> None:
         if db.session.get(Organisation, DEMO_ORGANISATION_ID):
             return
         provider = seed_people(now)
-        for seed_feature in (seed_shifts, seed_cover, seed_timesheets, seed_case_notes, seed_incidents):
+        for seed_feature in (
+            seed_shifts,
+            seed_cover,
+            seed_timesheets,
+            seed_case_notes,
+            seed_incidents,
+            seed_alerts,
+        ):
             seed_feature(provider)
             db.session.flush()
