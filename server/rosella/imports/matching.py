@@ -128,5 +128,6 @@ def match_participants(
     )
     unpaired_matches = (match for match in valid_matches if match.record is None)
     for name, namesakes in group_items(unpaired_matches, lambda match: normalise_key(match.row.name)).items():
-        match_namesakes(namesakes, participants_by_name.get(name, []))
+        if name in participants_by_name:
+            match_namesakes(namesakes, participants_by_name[name])
     return matches

@@ -1,12 +1,13 @@
 from datetime import datetime
 
 from pydantic import BaseModel
+from sqlalchemy import insert
 
 from rosella.audit import assign_values, record_audit_event
 from rosella.database import db, restart_transaction
 from rosella.imports.columns import PARTICIPANT_COLUMNS, WORKER_COLUMNS, Column
 from rosella.imports.errors import InvalidRowsError
-from rosella.imports.matching import match_participants, match_workers
+from rosella.imports.matching import PersonT, RowMatch, match_participants, match_workers
 from rosella.imports.preview import build_preview
 from rosella.imports.rows import ParsedFile, ParticipantValues, WorkerValues, parse_table
 from rosella.imports.schemas import ImportResponse
@@ -37,6 +38,18 @@ def validate_rows(preview: ImportResponse) -> None:
         )
 
 
+def insert_new_records(
+    model: type[PersonT],
+    matches: list[RowMatch[PersonT]],
+    values_model: type[BaseModel],
+    **shared_values: str,
+) -> None:
+    # SQLAlchemy batches only consecutive rows with the same keys, so every row gets every field.
+    defaults = {name: field.default for name, field in values_model.model_fields.items()}
+    if rows := [defaults | match.row.values | shared_values for match in matches if match.record is None]:
+        db.session.execute(insert(model).execution_options(render_nulls=True), rows)
+
+
 def import_workers(content: bytes, *, dry_run: bool, coordinator: User, now: datetime) -> ImportResponse:
     """New workers are pending and get no email. An existing user keeps their role and status."""
     parsed_file = parse_without_write_lock(content, WORKER_COLUMNS, WorkerValues, dry_run=dry_run)
@@ -46,10 +59,9 @@ def import_workers(content: bytes, *, dry_run: bool, coordinator: User, now: dat
         return preview
 
     validate_rows(preview)
+    insert_new_records(User, matches, WorkerValues, org_id=coordinator.org_id, role=Role.WORKER)
     for match in matches:
-        if match.record is None:
-            db.session.add(User(**match.row.values, org_id=coordinator.org_id, role=Role.WORKER))
-        elif changes := assign_values(match.record, match.changed_values):
+        if match.record and (changes := assign_values(match.record, match.changed_values)):
             record_audit_event(match.record, "edit", changes, actor=coordinator, now=now)
     # Apps refetch by type, so one event covers every row.
     publish_change("user", coordinator.org_id, org_id=coordinator.org_id)
@@ -65,11 +77,7 @@ def import_participants(content: bytes, *, dry_run: bool, coordinator: User, now
         return preview
 
     validate_rows(preview)
-    db.session.add_all(
-        Participant(**match.row.values, org_id=coordinator.org_id)
-        for match in matches
-        if match.record is None
-    )
+    insert_new_records(Participant, matches, ParticipantValues, org_id=coordinator.org_id)
     values_by_participant = {match.record: match.changed_values for match in matches if match.record}
     update_participants(values_by_participant, coordinator=coordinator, now=now)
     publish_change("participant", coordinator.org_id, org_id=coordinator.org_id)

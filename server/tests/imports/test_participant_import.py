@@ -3,7 +3,7 @@ import pytest
 from rosella.imports.cells import join_address
 from rosella.models.participant import Participant
 from tests.factories import create_participant
-from tests.helpers import list_records
+from tests.helpers import list_records, record_queries
 from tests.imports.helpers import upload_file
 
 
@@ -124,3 +124,12 @@ def test_repeated_name_and_address_is_invalid(coordinator_client):
     rows = ("Sam Lee,8 Wattle Ave,", "sam lee,8 Wattle Ave.,")
 
     assert import_rows(coordinator_client, *rows, dry_run=True) == ["new", "invalid"]
+
+
+def test_rows_with_different_empty_cells_are_inserted_together(coordinator_client):
+    rows = "".join(f"Person {index},8 Wattle Ave,{index % 2 or ''}\n" for index in range(10))
+
+    with record_queries() as statements:
+        upload_file(coordinator_client, "/imports/participants", f"Name,Address,Safety alerts\n{rows}")
+
+    assert sum(statement.startswith("INSERT INTO participants") for statement in statements) == 1
