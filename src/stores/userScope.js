@@ -24,6 +24,7 @@ export function createUserScope({ services, stores, user: { id: userId, role } }
     persister: createQueryPersister({
       storage,
       userId,
+      role,
       isSessionActive: () => sessionStore.getState().session?.user.id === userId,
     }),
   };

@@ -11,8 +11,8 @@ const MAX_TOTAL_CHARACTER_COUNT = 2_000_000;
  * Creates a TanStack Query persister that keeps each query under its own storage key and writes only
  * those that changed. It writes nothing once `isSessionActive()` is false.
  */
-export function createQueryPersister({ storage, userId, isSessionActive }) {
-  const keyPrefix = `${KEY_PREFIX}${userId}/`;
+export function createQueryPersister({ storage, userId, role, isSessionActive }) {
+  const keyPrefix = `${KEY_PREFIX}${userId}/${role}/`;
   let storedEntries = new Map();
 
   function buildEntry(key, query) {
@@ -46,14 +46,21 @@ export function createQueryPersister({ storage, userId, isSessionActive }) {
       const changedEntries = [...entries].filter(([key, entry]) => entry !== storedEntries.get(key));
       storedEntries = entries;
       await Promise.all([
-        ...removedKeys.map((key) => storage.removeItem(key)),
+        removeItems(storage, removedKeys),
         ...changedEntries.map(([key, { json }]) => storage.setItem(key, json)),
       ]);
     },
 
     async restoreClient() {
+      const keys = await listStorageKeys(storage, KEY_PREFIX);
+      // After a change of role, the other keys hold data that the user may no longer read.
+      await removeItems(
+        storage,
+        keys.filter((key) => !key.startsWith(keyPrefix)),
+      );
+
       const queries = [];
-      for (const [key, json] of await storage.multiGet(await listStorageKeys(storage, keyPrefix))) {
+      for (const [key, json] of await storage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)))) {
         const query = JSON.parse(json);
         queries.push(query);
         storedEntries.set(key, { data: query.state.data, dataUpdatedAt: query.state.dataUpdatedAt, json });
@@ -67,8 +74,11 @@ export function createQueryPersister({ storage, userId, isSessionActive }) {
 }
 
 export async function erasePersistedQueries(storage) {
-  const keys = await listStorageKeys(storage, KEY_PREFIX);
-  await Promise.all(keys.map((key) => storage.removeItem(key)));
+  await removeItems(storage, await listStorageKeys(storage, KEY_PREFIX));
+}
+
+function removeItems(storage, keys) {
+  return Promise.all(keys.map((key) => storage.removeItem(key)));
 }
 
 /** A restored query has its last data, no error, and is refetched when a screen uses it. */

@@ -7,9 +7,9 @@ import { createQueryPersister } from '../queryPersister';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-08T00:00:00Z') }));
 
-async function openCache(storage, { userId = 'user-a', isSessionActive = () => true } = {}) {
-  const queryClient = createQueryClient({ role: 'worker' });
-  const persister = createQueryPersister({ storage, userId, isSessionActive });
+async function openCache(storage, { userId = 'user-a', role = 'worker', isSessionActive = () => true } = {}) {
+  const queryClient = createQueryClient({ role });
+  const persister = createQueryPersister({ storage, userId, role, isSessionActive });
   await persistQueryClientRestore({ queryClient, persister });
 
   return {
@@ -56,6 +56,14 @@ test('restores nothing for another user', async () => {
   expect(await getRestoredData(storage, 'shifts', { userId: 'user-b' })).toBeUndefined();
 });
 
+test('erases the queries of a previous role', async () => {
+  const { storage } = await createCacheWithShifts();
+
+  await openCache(storage, { role: 'coordinator' });
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
 test('leaves out a query without meta.persist', async () => {
   const { storage, cache } = await createCacheWithShifts();
 
@@ -85,7 +93,7 @@ test('leaves out a query that Android could not read back', async () => {
 
   await cache.runQuery('caseNotes', () => 'x'.repeat(2_000_000));
 
-  expect(await storage.getAllKeys()).toEqual(['queries/user-a/["shifts"]']);
+  expect(await storage.getAllKeys()).toEqual(['queries/user-a/worker/["shifts"]']);
 });
 
 test('writes only the query that changed', async () => {
@@ -94,7 +102,7 @@ test('writes only the query that changed', async () => {
 
   await cache.runQuery('alerts', () => []);
 
-  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['queries/user-a/["alerts"]']);
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['queries/user-a/worker/["alerts"]']);
 });
 
 test('writes nothing for a response that arrives after sign-out', async () => {
