@@ -1,9 +1,13 @@
 // Starts the dev server and Expo. When either exits, or on Ctrl-C, both stop.
+// Both listen on every interface, for a phone on the same network, unless --localhost is given.
 import { spawnSync } from 'node:child_process';
 import { createServer } from 'node:net';
+import { parseArgs } from 'node:util';
 
 import { concurrently } from 'concurrently';
 
+const { localhost: isLoopbackOnly } = parseArgs({ options: { localhost: { type: 'boolean' } } }).values;
+const host = isLoopbackOnly ? '127.0.0.1' : '0.0.0.0';
 const apiPort = Number(process.env.API_PORT ?? 5057);
 const expoPort = Number(process.env.EXPO_PORT ?? 8081);
 
@@ -25,7 +29,7 @@ function checkPortIsFree(port, variableName) {
     server.on('error', () =>
       exitWithMessage(`Port ${port} is in use. Free it, or set ${variableName} to another port.`),
     );
-    server.listen(port, () => server.close(resolve));
+    server.listen(port, host, () => server.close(resolve));
   });
 }
 
@@ -34,10 +38,9 @@ await checkPortIsFree(apiPort, 'API_PORT');
 await checkPortIsFree(expoPort, 'EXPO_PORT');
 
 const commands = [
-  // A phone on the same network cannot reach a server that listens on loopback only.
-  { cwd: 'server', command: `.venv/bin/python -m dev --host 0.0.0.0 --port ${apiPort}` },
+  { cwd: 'server', command: `.venv/bin/python -m dev --host ${host} --port ${apiPort}` },
   {
-    command: `expo start dev --go --port ${expoPort}`,
+    command: `expo start dev --go --host ${isLoopbackOnly ? 'localhost' : 'lan'} --port ${expoPort}`,
     // EXPO_OFFLINE skips the requests to Expo's servers, which fail the start without internet access.
     env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_DEV_API_PORT: String(apiPort) },
   },
