@@ -44,6 +44,7 @@ function createOrganisation(context) {
 
 export const accountRoutes = [
   { method: 'GET', path: '/health', isPublic: true, handle: () => ({ status: 'ok' }) },
+  { method: 'GET', path: '/health/background', isPublic: true, handle: () => ({ status: 'ok' }) },
   { method: 'POST', path: '/auth/request-code', isPublic: true, status: 204, handle: () => undefined },
   { method: 'POST', path: '/auth/verify', isPublic: true, handle: verifyCode },
   { method: 'POST', path: '/auth/refresh', handle: (context) => buildSession(context.user, context) },
