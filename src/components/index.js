@@ -1,4 +1,7 @@
-export { Divider } from 'react-native-paper';
+// Paper's Babel plugin rewrites only import declarations. Re-exporting from it would bundle a second copy.
+import { Divider } from 'react-native-paper';
+
+export { Divider };
 
 export { ActionTile } from './ActionTile';
 export { AppThemeProvider } from './AppThemeProvider';

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as PaperTheme } from 'react-native-paper';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
 export const RADIUS = { input: 8, card: 12, featured: 16, sheet: 24, round: 999 };
@@ -97,10 +97,11 @@ function createPaperFonts(baseFonts) {
   return { ...Object.fromEntries(entries), ...TYPOGRAPHY };
 }
 
-function createTheme({ paperTheme, navigationTheme, palette, inversePalette }) {
+// Both themes extend Paper's light one, because importing MD3DarkTheme bundles every Paper component.
+function createTheme({ navigationTheme, palette, inversePalette }) {
   const { tones } = palette;
   const colors = {
-    ...paperTheme.colors,
+    ...PaperTheme.colors,
     primary: palette.primary,
     onPrimary: palette.onPrimary,
     primaryContainer: tones.info.fill,
@@ -113,6 +114,16 @@ function createTheme({ paperTheme, navigationTheme, palette, inversePalette }) {
     onSurface: palette.text,
     surfaceVariant: tones.neutral.fill,
     onSurfaceVariant: palette.secondaryText,
+    surfaceDisabled: tones.neutral.fill,
+    onSurfaceDisabled: palette.outline,
+    elevation: {
+      level0: 'transparent',
+      level1: palette.card,
+      level2: palette.card,
+      level3: palette.card,
+      level4: palette.card,
+      level5: palette.card,
+    },
     outline: palette.outline,
     outlineVariant: palette.divider,
     error: tones.danger.text,
@@ -123,6 +134,7 @@ function createTheme({ paperTheme, navigationTheme, palette, inversePalette }) {
     inverseOnSurface: inversePalette.text,
     inversePrimary: inversePalette.primary,
     backdrop: 'rgba(0, 0, 0, 0.55)',
+    ripple: 'rgba(128, 134, 139, 0.28)',
     badge: '#C62828',
     onBadge: '#FFFFFF',
     onGradient: '#FFFFFF',
@@ -130,11 +142,12 @@ function createTheme({ paperTheme, navigationTheme, palette, inversePalette }) {
   };
 
   return {
-    ...paperTheme,
+    ...PaperTheme,
+    dark: navigationTheme.dark,
     colors,
     tones,
     gradients: GRADIENTS,
-    fonts: createPaperFonts(paperTheme.fonts),
+    fonts: createPaperFonts(PaperTheme.fonts),
     navigation: {
       ...navigationTheme,
       colors: {
@@ -156,14 +169,12 @@ function createTheme({ paperTheme, navigationTheme, palette, inversePalette }) {
 }
 
 export const LIGHT_THEME = createTheme({
-  paperTheme: MD3LightTheme,
   navigationTheme: DefaultTheme,
   palette: LIGHT_PALETTE,
   inversePalette: DARK_PALETTE,
 });
 
 export const DARK_THEME = createTheme({
-  paperTheme: MD3DarkTheme,
   navigationTheme: DarkTheme,
   palette: DARK_PALETTE,
   inversePalette: LIGHT_PALETTE,
