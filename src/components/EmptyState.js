@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../constants/theme';
 import { Avatar } from './Avatar';
 import { Button } from './Button';
 import { Text } from './Text';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 /**
  * @param {object} props
@@ -15,8 +17,10 @@ import { Text } from './Text';
  * @param {boolean} [props.compact] For a section or a card instead of a whole screen.
  */
 export function EmptyState({ icon, title, message, action, tone = 'info', compact }) {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+
   return (
-    <View style={[styles.container, compact ? styles.compact : styles.regular]}>
+    <View style={[styles.container, compact || isShortScreen ? styles.compact : styles.regular]}>
       <Avatar icon={icon} tone={tone} size={compact ? 48 : 80} />
       <View style={styles.text}>
         <Text variant={compact ? 'cardTitle' : 'screenTitle'} centered>

@@ -15,6 +15,7 @@ import { Text } from './Text';
  * @property {string} [submitIcon]
  * @property {string} [submitTone]
  * @property {boolean} [submitDisabled]
+ * @property {string} [disabledReason] Shown while `submitDisabled` is true.
  * @property {boolean} [isSaving]
  * @property {Error | null} [error] The failed save. The fields of a 422 are marked.
  * @property {string} [errorTitle]
@@ -31,6 +32,7 @@ export function FormActions({
   submitIcon,
   submitTone,
   submitDisabled,
+  disabledReason,
   isSaving,
   error,
   errorTitle = 'Not saved',
@@ -53,6 +55,11 @@ export function FormActions({
       {hasFieldErrors && !error && (
         <Text variant="captionStrong" tone="danger" centered>
           Check the fields marked above.
+        </Text>
+      )}
+      {submitDisabled && disabledReason && (
+        <Text variant="caption" tone="secondary" centered>
+          {disabledReason}
         </Text>
       )}
       <Columns>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal, useTheme } from 'react-native-paper';
@@ -28,7 +29,12 @@ export function OverlayHost({ children }) {
  * The modal layer of Sheet and ConfirmDialog. It is a portal because iOS cannot present a native
  * modal, such as a picker or the share sheet, while a sibling React Native Modal is open or closing.
  */
-export function Overlay({ label, onDismiss, style, children }) {
+export function Overlay(props) {
+  // A tapped notification can open another screen, which the portal would otherwise cover.
+  return useIsFocused() ? <OverlayLayer {...props} /> : null;
+}
+
+function OverlayLayer({ label, onDismiss, style, children }) {
   const { colors } = useTheme();
   const { openIds, setOpenIds } = useContext(OverlayContext);
   const id = useId();

@@ -38,7 +38,7 @@ export function Sheet({ visible, onDismiss, title, subtitle, footer, scrollable 
     >
       <FadeIn distance={SPACING.xxxl} style={[styles.sheet, !scrollable && styles.fill, surfaceStyle]}>
         <Row style={styles.header}>
-          <View style={styles.fill}>
+          <View style={styles.heading}>
             <Text role="heading" aria-level={2} variant="screenTitle" maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   fill: { flex: 1 },
-  header: { padding: SPACING.sm, paddingLeft: SPACING.lg, paddingTop: SPACING.lg },
+  header: { alignItems: 'flex-start', padding: SPACING.sm, paddingLeft: SPACING.lg, paddingTop: SPACING.md },
+  heading: { flex: 1, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
 });

@@ -4,7 +4,10 @@ import { resolveShiftTimes } from '../utils/shiftTimes';
 import { useEligibility } from './useEligibility';
 import { useTimeZone } from './useTimeZone';
 
-/** Follows the shift editor's `form`, and returns its instants and whether its worker can take them. */
+/**
+ * Follows the shift editor's `form`, and returns its instants and whether its worker can take them.
+ * A new shift passes `shiftId` instead of `savedShift`, so that it never conflicts with itself once stored.
+ */
 export function useShiftFormState(form, { savedShift, shiftId = savedShift.id }) {
   const timeZone = useTimeZone();
   const [workerId, date, startTime, endTime, intervalWeeks] = useWatch({

@@ -3,17 +3,22 @@ import { useTheme } from 'react-native-paper';
 
 import { SHIFT_STATUS_DISPLAY } from '../../constants/labels/shiftStatus';
 import { RADIUS, TYPOGRAPHY } from '../../constants/theme';
+import { CELL_HEIGHT } from '../../hooks/useRosterLayout';
 import { getLocalTime } from '../../utils/dateTime';
 import { getCellShift } from '../../utils/rosterRows';
 import { getDisplayStatus } from '../../utils/shiftStatus';
 import { Icon } from '../Icon';
-import { CELL_HEIGHT } from './useRosterLayout';
 
 const MAX_FONT_SCALE = 1.15;
 
 function CellButton({ label, onPress, style, children }) {
   return (
-    <Pressable role="button" aria-label={label} onPress={onPress} style={({ pressed }) => [styles.cell, style, pressed && styles.pressed]}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.cell, style, pressed && styles.pressed]}
+    >
       {children}
     </Pressable>
   );

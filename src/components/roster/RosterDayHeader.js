@@ -3,8 +3,8 @@ import { useTheme } from 'react-native-paper';
 
 import { Text } from '..';
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useRosterLayout } from '../../hooks/useRosterLayout';
 import { formatDate } from '../../utils/dateTimeFormat';
-import { useRosterLayout } from './useRosterLayout';
 
 /** The column headings. Screen readers skip them, since every cell names its own day. */
 export function RosterDayHeader({ days, today }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Row, Skeleton, SkeletonGroup } from '..';
 import { RADIUS, SPACING } from '../../constants/theme';
-import { CELL_HEIGHT, useRosterLayout } from './useRosterLayout';
+import { CELL_HEIGHT, useRosterLayout } from '../../hooks/useRosterLayout';
 
 const ROW_COUNT = 4;
 

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '..';
+import { useRosterLayout } from '../../hooks/useRosterLayout';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { describeRosterCell } from '../../utils/rosterText';
 import { RosterCell } from './RosterCell';
 import { RosterRowHeader } from './RosterRowHeader';
-import { useRosterLayout } from './useRosterLayout';
 
 /** One person's strip of seven cells. */
 export const RosterWeekRow = memo(function RosterWeekRow({ row, days, view, now, onPressCell }) {
@@ -20,7 +20,14 @@ export const RosterWeekRow = memo(function RosterWeekRow({ row, days, view, now,
         {row.shiftsByDay.map((shifts, dayIndex) => (
           <RosterCell
             key={dayIndex}
-            label={describeRosterCell({ name: row.name, dayLabel: days[dayIndex].label, shifts, view, now, timeZone })}
+            label={describeRosterCell({
+              name: row.name,
+              dayLabel: days[dayIndex].label,
+              shifts,
+              view,
+              now,
+              timeZone,
+            })}
             shifts={shifts}
             canAddShift={row.isActive}
             now={now}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormScreen, useSnackbar } from '..';
+import { SAVE_BLOCKED_HINT } from '../../constants/labels/shiftEditor';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShiftFormState } from '../../hooks/useShiftFormState';
 import { useCreateShift } from '../../hooks/useShiftMutations';
@@ -43,6 +44,7 @@ export function NewShiftForm({ initialValues, users, participants, onSaved }) {
       form={form}
       submitLabel="Save shift"
       submitDisabled={isSaveBlocked}
+      disabledReason={SAVE_BLOCKED_HINT}
       onSubmit={saveShift}
       isSaving={creation.isPending}
       error={creation.error}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { FormScreen, Notice, useSnackbar } from '..';
+import { SAVE_BLOCKED_HINT } from '../../constants/labels/shiftEditor';
 import { useSavedShiftForm } from '../../hooks/useSavedShiftForm';
 import { useShiftFormState } from '../../hooks/useShiftFormState';
 import { useUpdateShift } from '../../hooks/useShiftMutations';
@@ -87,6 +88,7 @@ export function SavedShiftForm({ shiftQuery, users, participants, onDuplicate, o
       form={form}
       submitLabel="Save shift"
       submitDisabled={isSaveBlocked || isChangedElsewhere}
+      disabledReason={isSaveBlocked && SAVE_BLOCKED_HINT}
       onSubmit={submitValues}
       isSaving={update.isPending}
       error={isChangedElsewhere ? null : update.error}

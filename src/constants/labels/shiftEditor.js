@@ -19,3 +19,5 @@ export const REPEAT_OPTIONS = [
 export const SERIES_SCOPE_LABELS = { single: 'This shift', following: 'This and following' };
 
 export const KEPT_SHIFTS_HINT = 'Shifts that have started, or were changed on their own, stay as they are.';
+
+export const SAVE_BLOCKED_HINT = 'Fix the problem under When to save.';

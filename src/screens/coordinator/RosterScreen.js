@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { Fab, QueryList, Screen, SegmentedControl } from '../../components';
 import { RosterDayHeader } from '../../components/roster/RosterDayHeader';
@@ -10,9 +10,9 @@ import { RosterFilters } from '../../components/roster/RosterFilters';
 import { RosterNavigator } from '../../components/roster/RosterNavigator';
 import { RosterSkeleton } from '../../components/roster/RosterSkeleton';
 import { RosterWeekRow } from '../../components/roster/RosterWeekRow';
-import { useRosterLayout } from '../../components/roster/useRosterLayout';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useRosterLayout } from '../../hooks/useRosterLayout';
 import { useRosterWeek } from '../../hooks/useRosterWeek';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { CoordinatorHeader } from '../../navigation/CoordinatorHeader';
@@ -43,6 +43,11 @@ export function RosterScreen({ navigation, route }) {
     now,
   });
   const openRow = openCell && rows.find((row) => row.personId === openCell.personId);
+
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [view, statuses, searchText]);
 
   const openEditor = useCallback(
     (params) => {
@@ -124,6 +129,7 @@ export function RosterScreen({ navigation, route }) {
     >
       {!isDayList && <RosterDayHeader days={days} today={today} />}
       <QueryList
+        ref={listRef}
         query={query}
         items={weekShifts.length > 0 ? rows : []}
         keyExtractor={(row) => String(row.personId)}

@@ -1,8 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING } from '../constants/theme';
 
-const NARROW_SCREEN_WIDTH = 360;
+// Seven 44-wide cells with their gaps and the card's padding.
+const MIN_CARD_WIDTH = 336;
 
 export const CELL_HEIGHT = 56;
 
@@ -11,9 +12,10 @@ export const CELL_HEIGHT = 56;
  * so that their columns align. A narrow screen gives up its spacing to keep each cell 44 wide.
  */
 export function useRosterLayout() {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const availableMargin = (useWindowDimensions().width - MIN_CARD_WIDTH) / 2;
+  const isNarrow = availableMargin < 2;
   return {
-    screenMargin: isNarrow ? 2 : SPACING.md,
+    screenMargin: isNarrow ? 2 : Math.min(availableMargin, SPACING.lg),
     stripStyle: { flexDirection: 'row', gap: isNarrow ? 1 : 3, paddingHorizontal: isNarrow ? 1 : 5 },
   };
 }
