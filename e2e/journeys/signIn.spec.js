@@ -4,7 +4,7 @@ import { signInOnScreen } from '../support/signIn';
 
 const WORKER_FIELDS = { name: 'Mia Rossi', role: 'worker' };
 
-test('An invited worker waits, is activated, and signs in with the same code', async ({
+test('an invited worker waits, is activated, and signs in with the same code', async ({
   server,
   organisation,
   openApp,
@@ -21,7 +21,7 @@ test('An invited worker waits, is activated, and signs in with the same code', a
   await expect(page.getByText('Good morning, Mia')).toBeVisible();
 });
 
-test('A worker of two providers chooses one', async ({ server, organisation, openApp }) => {
+test('a worker of two providers chooses one', async ({ server, organisation, openApp }) => {
   const email = buildUniqueEmail();
   const otherOrganisation = await createOrganisation(server, { name: 'Wattle Care' });
   for (const { coordinator } of [organisation, otherOrganisation]) {
@@ -36,7 +36,7 @@ test('A worker of two providers chooses one', async ({ server, organisation, ope
   await expect(page.getByText('Wattle Care')).toBeVisible();
 });
 
-test('Signing out ends the session on the server', async ({ organisation, openApp }) => {
+test('signing out ends the session on the server', async ({ organisation, openApp }) => {
   const page = await openApp(organisation.coordinator);
 
   await page.getByRole('button', { name: 'Settings' }).click();
