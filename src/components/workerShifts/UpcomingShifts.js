@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 
 import { Card, IconRow, SectionTitle } from '..';
 import { UPCOMING_DAY_COUNT } from '../../utils/homeShifts';
 import { ShiftRow } from './ShiftRow';
+
+const FIRST_FRAME_SHIFT_COUNT = 3;
 
 // Memoised so that a tap on the clock button does not render the list again.
 const UpcomingShiftCard = memo(function UpcomingShiftCard({ shift }) {
@@ -17,10 +19,13 @@ const UpcomingShiftCard = memo(function UpcomingShiftCard({ shift }) {
 });
 
 export function UpcomingShifts({ shifts }) {
+  // The cards below the fold are left out of the first frame, so the clock button appears sooner.
+  const renderedCount = useDeferredValue(Infinity, FIRST_FRAME_SHIFT_COUNT);
+
   return (
     <>
       <SectionTitle title={`Next ${UPCOMING_DAY_COUNT} days`} />
-      {shifts.map((shift) => (
+      {shifts.slice(0, renderedCount).map((shift) => (
         <UpcomingShiftCard key={shift.id} shift={shift} />
       ))}
       {shifts.length === 0 && (

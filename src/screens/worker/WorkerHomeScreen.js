@@ -17,7 +17,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefreshScreen } from '../../hooks/useRefreshScreen';
 import { useTimeZone } from '../../hooks/useTimeZone';
-import { useWorkerRoster } from '../../hooks/useWorkerRoster';
+import { useWorkerRoster, useWorkerRosterQuery } from '../../hooks/useWorkerRoster';
 import { getLocalDate } from '../../utils/dateTime';
 import { groupHomeShifts } from '../../utils/homeShifts';
 
@@ -25,7 +25,7 @@ export function WorkerHomeScreen() {
   const now = useCurrentTime();
   const isOnline = useIsOnline();
   const refreshScreen = useRefreshScreen();
-  const { shifts, query } = useWorkerRoster();
+  const query = useWorkerRosterQuery();
 
   return (
     <Screen header={null} onRefresh={refreshScreen} contentStyle={styles.content}>
@@ -34,13 +34,14 @@ export function WorkerHomeScreen() {
       <QueueNotices now={now} updatedAt={query.dataUpdatedAt} />
       <UnsentIncidentCard />
       <QueryState query={query} skeleton={<HomeSkeleton />} hasOfflineBanner>
-        {() => <HomeSections shifts={shifts} now={now} />}
+        {() => <HomeSections now={now} />}
       </QueryState>
     </Screen>
   );
 }
 
-function HomeSections({ shifts, now }) {
+function HomeSections({ now }) {
+  const { shifts } = useWorkerRoster();
   const timeZone = useTimeZone();
   const { featuredShift, otherClockableShifts, finishedShift, unclosedShifts, upcomingShifts } =
     groupHomeShifts(shifts, now, timeZone);
