@@ -59,7 +59,13 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("clock_events", schema=None) as batch_op:
         batch_op.create_index(
-            "ix_clock_events_needing_review",
+            "ix_clock_events_review_by_worker",
+            ["worker_id"],
+            unique=False,
+            sqlite_where=sa.text("review_reason IS NOT NULL"),
+        )
+        batch_op.create_index(
+            "ix_clock_events_review_by_shift",
             ["shift_id", "worker_id"],
             unique=False,
             sqlite_where=sa.text("review_reason IS NOT NULL"),
@@ -68,5 +74,6 @@ def upgrade() -> None:
     with op.batch_alter_table("timesheet_entries", schema=None) as batch_op:
         batch_op.add_column(sa.Column("correction_reason", sa.String(), nullable=True))
         batch_op.add_column(sa.Column("kilometres", sa.Double(), nullable=True))
+        batch_op.add_column(sa.Column("is_clean", sa.Boolean(), server_default=sa.false(), nullable=False))
         batch_op.add_column(sa.Column("approval_id", sa.String(), nullable=True))
         batch_op.create_index(batch_op.f("ix_timesheet_entries_approval_id"), ["approval_id"], unique=False)

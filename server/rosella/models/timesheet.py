@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rosella.models.base import OrganisationRecord
@@ -24,8 +24,10 @@ class TimesheetEntry(OrganisationRecord):
     corrected_at: Mapped[datetime | None]
     correction_reason: Mapped[str | None]
     kilometres: Mapped[float | None]
+    # A cache: finished, with no flag and no overlap. See `timesheets.clean_entries`.
+    is_clean: Mapped[bool] = mapped_column(server_default=false())
     approved_by: Mapped[str | None] = mapped_column(ForeignKey("users.id"))
-    # Shared by the entries that one request approved, so that Undo finds them.
+    # Identifies the request that last approved this entry, so that Undo finds all of its entries.
     approval_id: Mapped[str | None] = mapped_column(index=True)
     # Counts changes to what a coordinator approves. Approval itself does not increment it.
     version: Mapped[int] = mapped_column(default=1)
@@ -69,9 +71,11 @@ class ClockEventReview(OrganisationRecord):
 
 
 # Every timesheet row checks for events that need review, and few have any.
+HAS_REVIEW_REASON = ClockEvent.review_reason.is_not(None)
 Index(
-    "ix_clock_events_needing_review",
+    "ix_clock_events_review_by_shift",
     ClockEvent.shift_id,
     ClockEvent.worker_id,
-    sqlite_where=ClockEvent.review_reason.is_not(None),
+    sqlite_where=HAS_REVIEW_REASON,
 )
+Index("ix_clock_events_review_by_worker", ClockEvent.worker_id, sqlite_where=HAS_REVIEW_REASON)

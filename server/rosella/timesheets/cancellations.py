@@ -24,7 +24,7 @@ def select_cancellations(query: TimesheetQuery, *, user: User) -> Select[Shift]:
     # A cancelled shift that was worked anyway counts as worked hours only.
     was_worked = exists().where(TimesheetEntry.shift_id == Shift.id)
     shifts = select_visible_shifts(user).where(
-        match_range(query, user.organisation.zone),
+        match_range(query, user.organisation),
         Shift.status == ShiftStatus.CANCELLED,
         Shift.cancellation_requested_by == CancellationRequester.PARTICIPANT,
         NOTICE_MINUTES <= MAX_SHORT_NOTICE_MINUTES,

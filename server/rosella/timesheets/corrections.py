@@ -39,9 +39,14 @@ def has_requested_times(request: CorrectionRequest, body: CorrectTimesRequest) -
 def correct_times(edit: RowEdit, body: CorrectTimesRequest) -> TimesheetDetail:
     """A correction also answers the worker's pending request."""
     validate_times(edit, body.clock_in, body.clock_out, max_offset=MAX_TYPED_OFFSET)
-    entry = write_times(edit, body.clock_in, body.clock_out, EntryAction.CORRECT_TIMES, body.reason)
-    entry.corrected_at = edit.now
-    entry.correction_reason = body.reason
+    write_times(
+        edit,
+        body.clock_in,
+        body.clock_out,
+        EntryAction.CORRECT_TIMES,
+        corrected_at=edit.now,
+        correction_reason=body.reason,
+    )
     if request := find_pending_request(edit):
         is_accepted = has_requested_times(request, body)
         request.status = (

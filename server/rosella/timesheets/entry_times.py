@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from rosella.audit import Changes
+from rosella.audit import Changes, assign_values
 from rosella.database import db
 from rosella.errors import InvalidInputError, RuleError
 from rosella.local_time import count_minutes, truncate_to_minute
@@ -12,6 +12,7 @@ from rosella.shifts.changes import ShiftChange
 from rosella.shifts.lifecycle import apply_changes
 from rosella.shifts.times import get_clock_in_opening, get_clock_out_closing
 from rosella.shifts.transitions import ShiftEvent
+from rosella.timesheets.clean_entries import recheck_worker_entries
 from rosella.timesheets.entry_audit import EntryAction
 from rosella.timesheets.overlaps import validate_no_overlap
 from rosella.timesheets.row_edit import RowEdit
@@ -83,24 +84,24 @@ def write_times(
     clock_in: datetime,
     clock_out: datetime | None,
     action: EntryAction,
-    reason: str | None = None,
-) -> TimesheetEntry:
-    """Create or update the entry. Moving either time to another minute clears its approval."""
+    **entry_values: object,
+) -> None:
+    """Create or update the entry with the times and `entry_values`. A changed minute clears approval."""
     entry = edit.entry or TimesheetEntry(
         org_id=edit.shift.org_id, shift_id=edit.shift.id, worker_id=edit.worker.id, version=0
     )
     changes: Changes = {
         "start": {"from": entry.clocked_in_at, "to": clock_in},
         "end": {"from": entry.clocked_out_at, "to": clock_out},
-        "reason": {"to": reason},
+        "reason": {"to": entry_values.get("correction_reason")},
     }
     edit.record_action(action, changes)
     previous_minutes = truncate_times(entry.clocked_in_at, entry.clocked_out_at)
     if entry.approved_by and previous_minutes != truncate_times(clock_in, clock_out):
-        entry.approved_by = entry.approval_id = None
+        entry.approved_by = None
         edit.record_action(EntryAction.WITHDRAW_APPROVAL, {})
-    entry.clocked_in_at, entry.clocked_out_at = clock_in, clock_out
+    assign_values(entry, {"clocked_in_at": clock_in, "clocked_out_at": clock_out, **entry_values})
     entry.version += 1
     db.session.add(entry)
     advance_shift(edit, is_finished=clock_out is not None)
-    return entry
+    recheck_worker_entries(edit.worker.id, clock_in, edit.now)

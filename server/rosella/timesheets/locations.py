@@ -10,6 +10,7 @@ from rosella.models.shift import Shift
 from rosella.models.user import User
 from rosella.people.participant_service import update_participants
 from rosella.permissions import get_or_404, select_visible_clock_events
+from rosella.timesheets.clean_entries import recheck_participant_entries
 from rosella.timesheets.entry_audit import EntryAction
 from rosella.timesheets.row_edit import start_edit
 from rosella.timesheets.schemas import EntryRequest, TimesheetDetail
@@ -48,5 +49,6 @@ def adopt_location(shift_id: str, event_id: str, *, coordinator: User, now: date
         set_shift_coordinates(edit.shift, None, None)
     else:
         set_shift_coordinates(edit.shift, event.lat, event.lng)
+    recheck_participant_entries([participant.id], now)
     edit.record_action(EntryAction.ADOPT_LOCATION, {"lat": {"to": event.lat}, "lng": {"to": event.lng}})
     return edit.load_detail()

@@ -41,6 +41,18 @@ def record_reviews(edit: RowEdit, event_ids: list[str], *, accepted: bool) -> li
     return sorted(events, key=lambda event: event.effective_time)
 
 
+def build_entry_values(in_event: ClockEvent | None, out_event: ClockEvent | None) -> dict[str, object]:
+    if in_event and out_event:
+        # Neither time of an earlier correction remains.
+        return {
+            "clock_in_event": in_event,
+            "clock_out_event": out_event,
+            "corrected_at": None,
+            "correction_reason": None,
+        }
+    return {"clock_in_event": in_event} if in_event else {"clock_out_event": out_event}
+
+
 def accept_clock_events(edit: RowEdit, event_ids: list[str]) -> TimesheetDetail:
     """The earliest clock-in and the latest clock-out replace the entry's times of their kind."""
     events = record_reviews(edit, event_ids, accepted=True)
@@ -55,11 +67,9 @@ def accept_clock_events(edit: RowEdit, event_ids: list[str]) -> TimesheetDetail:
         raise ClockInMissingError(f"neither clockEventIds={event_ids} nor the entry has a clock-in")
     validate_times(edit, clock_in, clock_out, max_offset=MAX_EVENT_OFFSET)
 
-    entry = write_times(edit, clock_in, clock_out, EntryAction.ACCEPT_CLOCK_EVENTS)
-    entry.clock_in_event = in_event or entry.clock_in_event
-    entry.clock_out_event = out_event or entry.clock_out_event
-    if in_event and out_event:
-        entry.corrected_at = entry.correction_reason = None
+    write_times(
+        edit, clock_in, clock_out, EntryAction.ACCEPT_CLOCK_EVENTS, **build_entry_values(in_event, out_event)
+    )
     alert_body = f"Your clock time for {format_shift_times(edit.shift)} was accepted."
     alert_users([edit.worker.id], AlertKind.TIMESHEET_CORRECTED, edit.shift.id, alert_body, now=edit.now)
     return edit.load_detail()

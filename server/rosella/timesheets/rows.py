@@ -24,16 +24,18 @@ from sqlalchemy import (
 
 from rosella.local_time import get_local_date, get_range_bounds
 from rosella.models.clock_event import ClockEvent
+from rosella.models.organisation import Organisation
 from rosella.models.participant import Participant
 from rosella.models.shift import Shift, ShiftStatus
 from rosella.models.timesheet import (
+    HAS_REVIEW_REASON,
     ClockEventReview,
     CorrectionRequest,
     CorrectionRequestStatus,
     TimesheetEntry,
 )
 from rosella.models.user import User
-from rosella.permissions import get_or_404, select_visible_shifts, select_visible_users
+from rosella.permissions import get_or_404, select_visible_users
 from rosella.timesheets.flags import (
     CLOCKED_MINUTES,
     ROSTERED_MINUTES,
@@ -51,7 +53,7 @@ AnySelect = Select[*tuple[Any, ...]]
 WORKER_ID: ColumnElement[str] = literal_column("row_keys.worker_id")
 
 IS_AWAITING_REVIEW = and_(
-    ClockEvent.review_reason.is_not(None),
+    HAS_REVIEW_REASON,
     ~exists().where(ClockEventReview.clock_event_id == ClockEvent.id),
 )
 IS_ROW_EVENT = and_(ClockEvent.shift_id == Shift.id, ClockEvent.worker_id == WORKER_ID)
@@ -75,15 +77,25 @@ def match_missed_rows(now: datetime) -> ColumnElement[bool]:
     return and_(TimesheetEntry.id.is_(None), Shift.worker_id.is_(WORKER_ID), match_missed_shifts(now))
 
 
+def match_flag_or_overlap(now: datetime) -> ColumnElement[bool]:
+    return or_(match_any_flag(now), HAS_OVERLAP)
+
+
 def build_state(now: datetime) -> ColumnElement[str]:
     """The first matching case gives the row's `TimesheetState`."""
     return case(
         (or_(NEEDS_REVIEW, IS_CORRECTION_REQUESTED), TimesheetState.NEEDS_ATTENTION),
         (IS_APPROVED, TimesheetState.APPROVED),
-        (or_(TimesheetEntry.id.is_(None), match_any_flag(now), HAS_OVERLAP), TimesheetState.NEEDS_ATTENTION),
+        (TimesheetEntry.is_clean, TimesheetState.UNFLAGGED),
+        (or_(TimesheetEntry.id.is_(None), match_flag_or_overlap(now)), TimesheetState.NEEDS_ATTENTION),
         (IS_FINISHED, TimesheetState.UNFLAGGED),
         else_=TimesheetState.IN_PROGRESS,
     )
+
+
+def match_organisation(user: User) -> ColumnElement[bool]:
+    # Without `likely`, SQLite answers `id IN (...)` by scanning all of the organisation's shifts.
+    return func.likely(Shift.org_id == user.org_id)
 
 
 def select_rows(
@@ -91,15 +103,13 @@ def select_rows(
 ) -> AnySelect:
     """Select the rows that `user` may see. The caller chooses columns with `with_only_columns`."""
     is_clocked = Shift.status.in_([ShiftStatus.IN_PROGRESS, ShiftStatus.COMPLETED])
-    rostered_keys = (
-        select_visible_shifts(user)
-        .with_only_columns(Shift.id.label("shift_id"), Shift.worker_id)
-        .where(shift_condition, or_(is_clocked, match_missed_shifts(now)))
+    rostered_keys = select(Shift.id.label("shift_id"), Shift.worker_id).where(
+        match_organisation(user), shift_condition, or_(is_clocked, match_missed_shifts(now))
     )
     reviewed_keys = (
         select(ClockEvent.shift_id, ClockEvent.worker_id)
         .join(ClockEvent.shift)
-        .where(Shift.org_id == user.org_id, shift_condition, ClockEvent.review_reason.is_not(None))
+        .where(match_organisation(user), shift_condition, HAS_REVIEW_REASON)
     )
     if worker_id or not user.is_coordinator:
         worker = get_or_404(select_visible_users(user), worker_id or user.id)
@@ -117,14 +127,14 @@ def select_rows(
     )
 
 
-def match_range(query: TimesheetQuery, zone: ZoneInfo) -> ColumnElement[bool]:
-    range_start, range_end = get_range_bounds(query.from_date, query.to_date, zone)
-    return and_(Shift.start >= range_start, Shift.start < range_end)
+def match_range(query: TimesheetQuery, organisation: Organisation) -> ColumnElement[bool]:
+    range_start, range_end = get_range_bounds(query.from_date, query.to_date, organisation.zone)
+    return and_(Shift.org_id == organisation.id, Shift.start >= range_start, Shift.start < range_end)
 
 
 def select_listed_rows(query: TimesheetQuery, *, user: User, now: datetime) -> AnySelect:
     """Leave out a row that has nothing but dismissed clock events."""
-    rows = select_rows(match_range(query, user.organisation.zone), query.worker_id, user=user, now=now)
+    rows = select_rows(match_range(query, user.organisation), query.worker_id, user=user, now=now)
     return rows.where(or_(TimesheetEntry.id.is_not(None), match_missed_rows(now), NEEDS_REVIEW))
 
 
