@@ -12,13 +12,14 @@ from rosella.models.timesheet import TimesheetEntry
 from rosella.models.user import User
 from rosella.timesheets.clean_entries import recheck_entries
 from rosella.timesheets.entry_audit import EntryAction, record_entry_action
-from rosella.timesheets.listing import compute_unflagged_digest, load_summaries
+from rosella.timesheets.listing import load_unflagged_digest
 from rosella.timesheets.overlaps import HoursOverlapError, select_blocking_entries
 from rosella.timesheets.row_edit import EntryChangedError, validate_entry_version
 from rosella.timesheets.rows import (
     IS_APPROVED,
     IS_FINISHED,
     build_state,
+    match_flag_or_overlap,
     match_organisation,
     select_listed_rows,
     select_rows,
@@ -96,7 +97,7 @@ def approve_unflagged(
     body: UnflaggedApprovalRequest, *, coordinator: User, now: datetime
 ) -> ApprovalResponse:
     rows = select_listed_rows(body, user=coordinator, now=now)
-    if body.unflagged_digest not in (None, compute_unflagged_digest(load_summaries(rows, now))):
+    if body.unflagged_digest is not None and body.unflagged_digest != load_unflagged_digest(rows, now):
         raise EntryChangedError(f"unflaggedDigest={body.unflagged_digest} does not match the stored entries")
     unflagged_ids = rows.with_only_columns(TimesheetEntry.id).where(
         build_state(now) == TimesheetState.UNFLAGGED,

@@ -1,25 +1,28 @@
 """A page of timesheet rows with the totals of the whole range."""
 
 import hashlib
-import heapq
 import re
 from collections import Counter
 from datetime import datetime
-from typing import NamedTuple
+
+from sqlalchemy import CTE, JSON, case, func, literal, select
 
 from rosella.database import db
 from rosella.errors import InvalidInputError
 from rosella.models.shift import Shift
 from rosella.models.timesheet import TimesheetEntry
 from rosella.models.user import User
+from rosella.pagination import PAGE_SIZE
 from rosella.timesheets.cancellations import total_cancellations
 from rosella.timesheets.day_types import DayType, split_minutes
 from rosella.timesheets.flags import CLOCKED_MINUTES, ROSTERED_MINUTES
 from rosella.timesheets.holiday_starts import load_holiday_starts
 from rosella.timesheets.minutes import build_minute
 from rosella.timesheets.rows import (
+    IS_APPROVED,
     IS_FINISHED,
     WORKER_ID,
+    AnyRow,
     AnySelect,
     build_row,
     build_state,
@@ -37,50 +40,63 @@ from rosella.timesheets.schemas import (
     TimesheetTotals,
 )
 
-PAGE_SIZE = 100
-CURSOR_PATTERN = re.compile(r"[^~]*(~[^~]+){3}")
-RANK_BY_STATE = {state: str(index) for index, state in enumerate(TimesheetState)}
-
-# Rank of the state, rostered start, shift id and worker id.
-SortKey = tuple[str, ...]
+# A row's sort key, which is also the cursor: rank of the state, rostered start, shift id, worker id.
+SORT_KEY_FORMAT = "%d~%s~%s~%s"
+SORT_KEY_PATTERN = re.compile(r"\d(~[\w:-]+){3}")
+RANK_BY_STATE = {state: index for index, state in enumerate(TimesheetState)}
 
 
-class RowSummary(NamedTuple):
-    """The part of a row that sorting and totals need."""
-
-    state: TimesheetState
-    start_minute: str
-    shift_id: str
-    worker_id: str
-    rostered_minutes: int
-    clocked_minutes: int | None
-    kilometres: float | None
-    approved_by: str | None
-    version: int | None
-
-
-def load_summaries(rows: AnySelect, now: datetime) -> list[RowSummary]:
+def materialise_rows(rows: AnySelect, now: datetime) -> CTE:
+    """Evaluate each row once, for both the totals and the page."""
     statement = rows.with_only_columns(
-        build_state(now),
-        build_minute(Shift.start),
-        Shift.id,
-        WORKER_ID,
-        ROSTERED_MINUTES,
-        CLOCKED_MINUTES,
+        build_state(now).label("state"),
+        Shift.start,
+        Shift.id.label("shift_id"),
+        WORKER_ID.label("worker_id"),
+        ROSTERED_MINUTES.label("rostered_minutes"),
+        CLOCKED_MINUTES.label("clocked_minutes"),
         TimesheetEntry.kilometres,
-        TimesheetEntry.approved_by,
-        TimesheetEntry.version,
+        IS_APPROVED.label("approved"),
+        TimesheetEntry.id.concat(TimesheetEntry.version).label("versioned_id"),
     )
-    return [RowSummary._make(row) for row in db.session.connection().execute(statement).all()]
+    return statement.cte("listed_rows").prefix_with("MATERIALIZED")
 
 
-def list_unflagged(summaries: list[RowSummary]) -> list[RowSummary]:
-    return [row for row in summaries if row.state == TimesheetState.UNFLAGGED]
+def select_page_keys(listed_rows: CTE, cursor: str | None, user: User) -> AnySelect:
+    """Select one key more than a page. A coordinator's rows sort by state first, and a worker's by date."""
+    row = listed_rows.c
+    rank = case(RANK_BY_STATE, value=row.state) if user.is_coordinator else literal(0)
+    sort_key = func.printf(SORT_KEY_FORMAT, rank, build_minute(row.start), row.shift_id, row.worker_id)
+    statement = select(sort_key.label("sort_key")).order_by("sort_key").limit(PAGE_SIZE + 1)
+    if cursor:
+        statement = statement.where(sort_key > cursor)
+    return select(func.json_group_array(statement.correlate(None).subquery().c.sort_key, type_=JSON))
 
 
-def compute_unflagged_digest(summaries: list[RowSummary]) -> str:
-    versions = sorted(f"{row.shift_id}:{row.worker_id}:{row.version}" for row in list_unflagged(summaries))
-    return hashlib.sha256(",".join(versions).encode()).hexdigest()
+def select_totals(listed_rows: CTE) -> AnySelect:
+    row = listed_rows.c
+    is_unflagged = row.state == TimesheetState.UNFLAGGED
+    return select(
+        func.count().label("row_count"),
+        func.total(row.rostered_minutes).label("rostered_minutes"),
+        func.total(row.clocked_minutes).label("clocked_minutes"),
+        func.total(row.clocked_minutes).filter(row.approved).label("approved_minutes"),
+        func.round(func.total(row.kilometres), 1).label("kilometres"),
+        func.count().filter(row.state == TimesheetState.NEEDS_ATTENTION).label("needs_attention_count"),
+        func.count().filter(is_unflagged).label("unflagged_count"),
+        func.count().filter(row.approved).label("approved_count"),
+        func.coalesce(func.group_concat(row.versioned_id, " ").filter(is_unflagged), "").label(
+            "unflagged_ids"
+        ),
+    )
+
+
+def compute_digest(totals: AnyRow) -> str:
+    return hashlib.sha256(" ".join(sorted(totals.unflagged_ids.split())).encode()).hexdigest()
+
+
+def load_unflagged_digest(rows: AnySelect, now: datetime) -> str:
+    return compute_digest(db.session.execute(select_totals(materialise_rows(rows, now))).one())
 
 
 def total_day_types(rows: AnySelect, query: TimesheetQuery, user: User) -> MinutesByDayType:
@@ -94,42 +110,8 @@ def total_day_types(rows: AnySelect, query: TimesheetQuery, user: User) -> Minut
     return MinutesByDayType.model_validate(minutes)
 
 
-def build_totals(
-    summaries: list[RowSummary], rows: AnySelect, query: TimesheetQuery, user: User
-) -> TimesheetTotals:
-    approved_rows = [row for row in summaries if row.approved_by]
-    count_by_state = Counter(row.state for row in summaries)
-    cancellation_count, cancellation_minutes = total_cancellations(query, user=user)
-    is_one_worker = query.worker_id or not user.is_coordinator
-    return TimesheetTotals(
-        row_count=len(summaries),
-        rostered_minutes=sum(row.rostered_minutes for row in summaries),
-        clocked_minutes=sum(row.clocked_minutes or 0 for row in summaries),
-        approved_minutes=sum(row.clocked_minutes or 0 for row in approved_rows),
-        kilometres=round(sum(row.kilometres or 0 for row in summaries), 1),
-        needs_attention_count=count_by_state[TimesheetState.NEEDS_ATTENTION],
-        unflagged_count=count_by_state[TimesheetState.UNFLAGGED],
-        approved_count=len(approved_rows),
-        cancellation_count=cancellation_count,
-        cancellation_minutes=cancellation_minutes,
-        minutes_by_day_type=total_day_types(rows, query, user) if is_one_worker else None,
-    )
-
-
-def list_sort_keys(summaries: list[RowSummary], user: User) -> list[SortKey]:
-    """A coordinator's rows sort by state first. A worker's are in date order."""
-    rank_by_state = RANK_BY_STATE if user.is_coordinator else dict.fromkeys(TimesheetState, "")
-    return [(rank_by_state[row.state], row.start_minute, row.shift_id, row.worker_id) for row in summaries]
-
-
-def decode_sort_key(cursor: str) -> SortKey:
-    if not CURSOR_PATTERN.fullmatch(cursor):
-        raise InvalidInputError({"cursor": "cursor is not the nextCursor of a previous page"})
-    return tuple(cursor.split("~"))
-
-
-def load_page_rows(sort_keys: list[SortKey], *, user: User, now: datetime) -> list[TimesheetRow]:
-    row_keys = [(shift_id, worker_id) for _rank, _start, shift_id, worker_id in sort_keys]
+def load_page_rows(sort_keys: list[str], *, user: User, now: datetime) -> list[TimesheetRow]:
+    row_keys = [(shift_id, worker_id) for _, _, shift_id, worker_id in (key.split("~") for key in sort_keys)]
     rows = select_rows(Shift.id.in_([shift_id for shift_id, _ in row_keys]), user=user, now=now)
     result = db.session.execute(select_response_fields(rows, now))
     row_by_key = {(row.shift_id, row.worker_id): row for row in result}
@@ -137,14 +119,23 @@ def load_page_rows(sort_keys: list[SortKey], *, user: User, now: datetime) -> li
 
 
 def list_timesheets(query: TimesheetPageQuery, *, user: User, now: datetime) -> TimesheetListResponse:
-    previous_key = decode_sort_key(query.cursor) if query.cursor else ()
+    if query.cursor and not SORT_KEY_PATTERN.fullmatch(query.cursor):
+        raise InvalidInputError({"cursor": "cursor is not the nextCursor of a previous page"})
     rows = select_listed_rows(query, user=user, now=now)
-    summaries = load_summaries(rows, now)
-    remaining_keys = [key for key in list_sort_keys(summaries, user) if key > previous_key]
-    page_keys = heapq.nsmallest(PAGE_SIZE, remaining_keys)
+    listed_rows = materialise_rows(rows, now)
+    page_keys = select_page_keys(listed_rows, query.cursor, user).scalar_subquery().label("page_keys")
+    totals = db.session.execute(select_totals(listed_rows).add_columns(page_keys)).one()
+    sort_keys = sorted(totals.page_keys)
+    cancellation_count, cancellation_minutes = total_cancellations(query, user=user)
+    is_one_worker = query.worker_id or not user.is_coordinator
     return TimesheetListResponse(
-        items=load_page_rows(page_keys, user=user, now=now),
-        next_cursor="~".join(page_keys[-1]) if len(remaining_keys) > PAGE_SIZE else None,
-        totals=build_totals(summaries, rows, query, user),
-        unflagged_digest=compute_unflagged_digest(summaries),
+        items=load_page_rows(sort_keys[:PAGE_SIZE], user=user, now=now),
+        next_cursor=sort_keys[PAGE_SIZE - 1] if len(sort_keys) > PAGE_SIZE else None,
+        totals=TimesheetTotals(
+            **totals._asdict(),
+            cancellation_count=cancellation_count,
+            cancellation_minutes=cancellation_minutes,
+            minutes_by_day_type=total_day_types(rows, query, user) if is_one_worker else None,
+        ),
+        unflagged_digest=compute_digest(totals),
     )

@@ -51,6 +51,8 @@ AnySelect = Select[*tuple[Any, ...]]
 
 # A column of the subquery in `select_rows`. It differs from `Shift.worker_id` after a reassignment.
 WORKER_ID: ColumnElement[str] = literal_column("row_keys.worker_id")
+# A join on the rowid needs no index lookup.
+SHIFT_ROWID: ColumnElement[int] = literal_column("shifts.rowid")
 
 IS_AWAITING_REVIEW = and_(
     HAS_REVIEW_REASON,
@@ -93,9 +95,13 @@ def build_state(now: datetime) -> ColumnElement[str]:
     )
 
 
+def disable_indexes(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """SQLite prefers an index on `org_id` or `status` to `id IN (...)`, and would scan all of history."""
+    return condition.is_(True)
+
+
 def match_organisation(user: User) -> ColumnElement[bool]:
-    # Without `likely`, SQLite answers `id IN (...)` by scanning all of the organisation's shifts.
-    return func.likely(Shift.org_id == user.org_id)
+    return disable_indexes(Shift.org_id == user.org_id)
 
 
 def select_rows(
@@ -103,11 +109,11 @@ def select_rows(
 ) -> AnySelect:
     """Select the rows that `user` may see. The caller chooses columns with `with_only_columns`."""
     is_clocked = Shift.status.in_([ShiftStatus.IN_PROGRESS, ShiftStatus.COMPLETED])
-    rostered_keys = select(Shift.id.label("shift_id"), Shift.worker_id).where(
-        match_organisation(user), shift_condition, or_(is_clocked, match_missed_shifts(now))
+    rostered_keys = select(SHIFT_ROWID.label("shift_rowid"), Shift.worker_id).where(
+        match_organisation(user), shift_condition, disable_indexes(is_clocked | match_missed_shifts(now))
     )
     reviewed_keys = (
-        select(ClockEvent.shift_id, ClockEvent.worker_id)
+        select(SHIFT_ROWID, ClockEvent.worker_id)
         .join(ClockEvent.shift)
         .where(match_organisation(user), shift_condition, HAS_REVIEW_REASON)
     )
@@ -119,7 +125,7 @@ def select_rows(
     return (
         select(keys)
         .select_from(keys)
-        .join(Shift, Shift.id == keys.c.shift_id)
+        .join(Shift, keys.c.shift_rowid == SHIFT_ROWID)
         .join(Participant, Participant.id == Shift.participant_id)
         .outerjoin(
             TimesheetEntry, and_(TimesheetEntry.shift_id == Shift.id, TimesheetEntry.worker_id == WORKER_ID)

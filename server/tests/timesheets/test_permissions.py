@@ -41,8 +41,8 @@ COORDINATOR_ROUTES = [
 
 
 @pytest.fixture
-def call_route(coordinator_client, worker_client, worker):
-    """Return a function that calls a route with the ids of `worker`'s records."""
+def call_routes(coordinator_client, worker_client, worker):
+    """Return a function that calls routes with the ids of `worker`'s records, and returns each status."""
     shift = create_shift(worker)
     event_ids = clock_shift(shift)
     path_ids = {
@@ -60,26 +60,33 @@ def call_route(coordinator_client, worker_client, worker):
         clockEventId=event_ids[0],
     )
 
-    def send_request(user, route):
-        method, path = route.format(**path_ids).split()
-        return create_client(user).open(path, method=method, query_string=query, json=body)
+    def send_requests(user, routes):
+        client = create_client(user)
+        status_by_route = {}
+        for route in routes:
+            method, path = route.format(**path_ids).split()
+            status_by_route[route] = client.open(
+                path, method=method, query_string=query, json=body
+            ).status_code
+        return status_by_route
 
-    return send_request
-
-
-@pytest.mark.parametrize("route", COORDINATOR_ROUTES)
-def test_worker_may_not_call_a_coordinator_route(call_route, worker, route):
-    assert call_route(worker, route).status_code == 403
-
-
-@pytest.mark.parametrize("route", SHARED_ROUTES + COORDINATOR_ROUTES)
-def test_another_organisations_ids_are_not_found(call_route, route):
-    assert call_route(create_other_coordinator(), route).status_code == 404
+    return send_requests
 
 
-@pytest.mark.parametrize("route", SHARED_ROUTES + WORKER_ROUTES)
-def test_another_workers_ids_are_not_found(call_route, route):
-    assert call_route(create_user(), route).status_code == 404
+def test_worker_may_not_call_a_coordinator_route(call_routes, worker):
+    assert call_routes(worker, COORDINATOR_ROUTES) == dict.fromkeys(COORDINATOR_ROUTES, 403)
+
+
+def test_another_organisations_ids_are_not_found(call_routes):
+    routes = SHARED_ROUTES + COORDINATOR_ROUTES
+
+    assert call_routes(create_other_coordinator(), routes) == dict.fromkeys(routes, 404)
+
+
+def test_another_workers_ids_are_not_found(call_routes):
+    routes = SHARED_ROUTES + WORKER_ROUTES
+
+    assert call_routes(create_user(), routes) == dict.fromkeys(routes, 404)
 
 
 def test_another_organisations_shift_cannot_be_corrected(worker):
