@@ -30,6 +30,7 @@ export function useCoverShift(shiftId) {
   return useQuery({
     queryKey: [...COVER_KEY, 'shift', shiftId],
     queryFn: () => getCoverShift(httpClient, shiftId),
+    enabled: Boolean(shiftId),
   });
 }
 

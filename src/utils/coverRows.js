@@ -1,6 +1,8 @@
 import { toEpochMs } from './dateTime';
 import { matchesSearch } from './text';
 
+const SUGGESTION_COUNT = 3;
+
 function buildSection(heading, rows) {
   return rows.length > 0 ? [{ id: heading.title, type: 'heading', heading }, ...rows] : [];
 }
@@ -9,8 +11,17 @@ export function isAwaitingWorker({ status, end }, now) {
   return ['needs_cover', 'unfilled'].includes(status) && toEpochMs(now) < toEpochMs(end);
 }
 
-export function isCandidateAvailable({ reasons, hasReportedUnavailable }) {
+function isCandidateAvailable({ reasons, hasReportedUnavailable }) {
   return reasons.length === 0 && !hasReportedUnavailable;
+}
+
+/** Returns the best available candidates. One who declined is suggested only when too few others remain. */
+export function listSuggestedCandidates(candidates) {
+  const available = candidates.filter(isCandidateAvailable);
+  return [
+    ...available.filter(({ offerStatus }) => offerStatus !== 'declined'),
+    ...available.filter(({ offerStatus }) => offerStatus === 'declined'),
+  ].slice(0, SUGGESTION_COUNT);
 }
 
 /** Returns the board's rows, without the shift of `linkedShiftId`, which is shown above them. */

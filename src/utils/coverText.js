@@ -6,6 +6,11 @@ import { getFirstName } from './names';
 import { formatCount } from './text';
 
 const MAX_LISTED_NAMES = 3;
+const NO_BREAK_SPACE = '\u00a0';
+
+function preventWrapping(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
 
 /** Returns "Tom Walsh can’t attend · illness" or "Tom Walsh has time off". */
 export function formatUnavailability({ workerName, reason, isTimeOff }) {
@@ -24,12 +29,13 @@ export function formatCandidateFigures({ completedShiftCount, weekMinutes }, shi
       : `New to ${firstName}`;
   const isCurrentWeek =
     getWeekStart(getLocalDate(shift.start, timeZone)) === getWeekStart(getLocalDate(now, timeZone));
-  return `${history} · ${formatHours(weekMinutes)} ${isCurrentWeek ? 'this' : 'that'} week`;
+  const hours = `${formatHours(weekMinutes)} ${isCurrentWeek ? 'this' : 'that'} week`;
+  return `${history} · ${preventWrapping(hours)}`;
 }
 
 /** Returns "Noah Patel, Mia Rossi, Jack Lee and 2 more". */
 export function formatNames(people) {
   const names = people.slice(0, MAX_LISTED_NAMES).map(({ name }) => name);
   const otherCount = people.length - names.length;
-  return otherCount > 0 ? `${names.join(', ')} and ${otherCount} more` : names.join(', ');
+  return otherCount > 0 ? `${names.join(', ')} ${preventWrapping(`and ${otherCount} more`)}` : names.join(', ');
 }

@@ -20,16 +20,16 @@ const REASON_TEXT = {
     formatDetail: ({ fromDate, toDate }) => formatDateRange(fromDate, toDate),
   },
   screening_expired: {
-    label: 'Screening',
-    ownTitle: 'Your worker screening isn’t valid for this shift',
-    formatTitle: (name) => `${name}’s worker screening isn’t valid for this shift`,
-    formatDetail: ({ expiryDate }) => `Expiry date ${formatDate(expiryDate, 'dayMonthYear')}`,
+    label: 'Screening expiry',
+    ownTitle: 'Your worker screening expires before this shift',
+    formatTitle: (name) => `${name}’s worker screening expires before this shift`,
+    formatDetail: ({ expiryDate }) => formatDate(expiryDate, 'dayMonthYear'),
   },
   worker_inactive: {
     label: 'Not active',
     ownTitle: 'Your account isn’t active',
     formatTitle: (name) => `${name} isn’t an active worker`,
-    formatDetail: () => 'Only active workers can be rostered',
+    formatDetail: () => null,
   },
 };
 
@@ -50,6 +50,10 @@ const WARNING_FORMATTERS = {
   }),
 };
 
+function appendDetail(text, detail) {
+  return detail ? `${text}: ${detail}` : text;
+}
+
 /** Returns a notice's text for a coordinator: "Mia already has a shift" and "Oliver Tran, Sat 09:00 – 13:00". */
 export function describeIneligibility(reason, workerName, timeZone) {
   const { formatTitle, formatDetail } = REASON_TEXT[reason.code];
@@ -65,13 +69,13 @@ export function describeOwnIneligibility(reason, timeZone) {
 /** Returns one line for a row that already names the worker: "Time off: 8 – 14 March". */
 export function formatIneligibility(reason, timeZone) {
   const { label, formatDetail } = REASON_TEXT[reason.code];
-  return `${label}: ${formatDetail(reason, timeZone)}`;
+  return appendDetail(label, formatDetail(reason, timeZone));
 }
 
 /** Returns the sentence for a refused save, whose details are a reason with `workerName`. */
 export function formatIneligibilityError(details, timeZone) {
   const { title, message } = describeIneligibility(details, details.workerName, timeZone);
-  return `${title}: ${message}.`;
+  return `${appendDetail(title, message)}.`;
 }
 
 /** Returns a short `label`, such as "Goes over 38 h", and the measured `detail`. */

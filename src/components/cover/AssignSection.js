@@ -4,19 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Columns, Divider, Text } from '..';
 import { SPACING } from '../../constants/theme';
-import { isCandidateAvailable } from '../../utils/coverRows';
+import { listSuggestedCandidates } from '../../utils/coverRows';
 import { AssignDialog } from './AssignDialog';
 import { CandidateRow } from './CandidateRow';
 import { CandidateSheet } from './CandidateSheet';
-
-const SUGGESTION_COUNT = 3;
 
 /** Suggests the best candidates for direct assignment, and opens the list of all workers. */
 export function AssignSection({ shift, candidates, now }) {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [selectedCandidate, setSelectedCandidate] = useState(null);
-  const suggestions = candidates.filter(isCandidateAvailable).slice(0, SUGGESTION_COUNT);
+  const suggestions = listSuggestedCandidates(candidates);
 
   function closeOverlays() {
     setSelectedCandidate(null);

@@ -35,7 +35,7 @@ export function CandidateRow({ candidate, shift, now, onAssign }) {
     : reasons.map((reason) => formatIneligibility(reason, timeZone)).join('\n');
   const tags = listTags(candidate);
   const summary = (
-    <Row gap="md">
+    <Row gap="md" style={styles.topAligned}>
       {!isLargeText && <Avatar name={name} tone={isEligible ? undefined : 'neutral'} />}
       <View style={styles.text}>
         <Row gap="xs">
@@ -89,6 +89,7 @@ export function CandidateRow({ candidate, shift, now, onAssign }) {
 
 const styles = StyleSheet.create({
   summary: { flex: 1, paddingVertical: SPACING.md, borderRadius: RADIUS.input },
+  topAligned: { alignItems: 'flex-start' },
   text: { flex: 1 },
   name: { flexShrink: 1 },
   tags: { marginTop: SPACING.xs },

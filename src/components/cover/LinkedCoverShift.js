@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Notice, QueryState } from '..';
-import { useCoverShift } from '../../hooks/useCover';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { isAwaitingWorker } from '../../utils/coverRows';
 import { formatShiftTimes } from '../../utils/dateTimeFormat';
@@ -21,9 +20,7 @@ function describeResolution({ status, workerName }) {
 }
 
 /** The shift that an alert or the shift editor opened, or what became of it. */
-export function LinkedCoverShift({ shiftId, now }) {
-  const query = useCoverShift(shiftId);
-
+export function LinkedCoverShift({ query, now }) {
   if (query.error?.code === 'not_found') {
     return <Notice tone="neutral" icon="eye-off-outline" title="This shift is no longer available" />;
   }

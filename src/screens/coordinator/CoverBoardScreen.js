@@ -15,11 +15,11 @@ import { CollapsedCoverCard } from '../../components/cover/CollapsedCoverCard';
 import { ExpandedCoverCard } from '../../components/cover/ExpandedCoverCard';
 import { LinkedCoverShift } from '../../components/cover/LinkedCoverShift';
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
-import { COVER_KEY, useCoverBoard } from '../../hooks/useCover';
+import { COVER_KEY, useCoverBoard, useCoverShift } from '../../hooks/useCover';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { CoordinatorHeader } from '../../navigation/CoordinatorHeader';
-import { buildBoardRows } from '../../utils/coverRows';
+import { buildBoardRows, isAwaitingWorker } from '../../utils/coverRows';
 
 /** The shifts without a worker. The optional `shiftId` param shows that shift above the others. */
 export function CoverBoardScreen({ navigation, route }) {
@@ -46,16 +46,10 @@ function CoverList({ linkedShiftId, onOpenTimeOff }) {
   const queryClient = useQueryClient();
   const query = useCoverBoard();
   const now = useCurrentTime();
-  const [isExpandedById, setIsExpandedById] = useState({});
+  const linkedQuery = useCoverShift(linkedShiftId);
   const rows = buildBoardRows(query.data?.items ?? [], { linkedShiftId, now });
-  const setExpanded = (shiftId, isExpanded) =>
-    setIsExpandedById({ ...isExpandedById, [shiftId]: isExpanded });
-
-  // Storing the first shift's expansion keeps it open when a sooner shift arrives.
-  const firstShiftId = linkedShiftId ?? rows.find(({ type }) => type === 'shift')?.id;
-  if (firstShiftId && !(firstShiftId in isExpandedById)) {
-    setExpanded(firstShiftId, true);
-  }
+  const hasLinkedCard = linkedQuery.data ? isAwaitingWorker(linkedQuery.data, now) : linkedQuery.isLoading;
+  const [isExpandedById, setExpanded] = useExpansion(hasLinkedCard ? undefined : rows.find(({ type }) => type === 'shift')?.id);
 
   function renderRow({ item: { id, type, heading, shift } }) {
     if (type === 'heading') {
@@ -83,7 +77,7 @@ function CoverList({ linkedShiftId, onOpenTimeOff }) {
             message="Reconnect to offer or assign shifts. You can still call workers."
             updatedAt={query.dataUpdatedAt}
           />
-          {linkedShiftId && <LinkedCoverShift shiftId={linkedShiftId} now={now} />}
+          {linkedShiftId && <LinkedCoverShift query={linkedQuery} now={now} />}
         </>
       }
       empty={
@@ -105,7 +99,7 @@ function CoverList({ linkedShiftId, onOpenTimeOff }) {
               <ListRow
                 icon="calendar-remove-outline"
                 title="Time off"
-                subtitle="See who’s away, or add days off"
+                subtitle="See or add days off"
                 onPress={onOpenTimeOff}
               />
             </Card>
@@ -114,4 +108,18 @@ function CoverList({ linkedShiftId, onOpenTimeOff }) {
       }
     />
   );
+}
+
+/** Tracks the expanded cards. `defaultId` is expanded once, so it stays open when a sooner shift arrives. */
+function useExpansion(defaultId) {
+  const [isExpandedById, setIsExpandedById] = useState({});
+
+  function setExpanded(id, isExpanded) {
+    setIsExpandedById({ ...isExpandedById, [id]: isExpanded });
+  }
+
+  if (defaultId && !(defaultId in isExpandedById)) {
+    setExpanded(defaultId, true);
+  }
+  return [isExpandedById, setExpanded];
 }
