@@ -13,6 +13,7 @@ from rosella.models.shift import Shift, ShiftStatus
 from rosella.time_off.schemas import CreateTimeOffRequest
 from rosella.time_off.service import create_time_off
 
+TIME_OFF = [("Sofia", 13, 13, "TAFE exam"), ("Mia", 19, 23, "Visiting family in Hobart")]
 SCREENING_DAYS_LEFT_BY_WORKER_NAME = {"Mia": 900, "Noah": 540, "Aisha": 1200, "Liam": 41}
 
 
@@ -55,12 +56,13 @@ def seed_accepted_offer(provider: DemoProvider) -> None:
 
 def seed_availability(provider: DemoProvider) -> None:
     today = get_local_date(provider.now, provider.organisation.zone)
-    body = CreateTimeOffRequest(
-        from_date=today + timedelta(days=19),
-        to_date=today + timedelta(days=23),
-        note="Visiting family in Hobart",
-    )
-    create_time_off(body, user=provider.workers["Mia"], now=provider.now - timedelta(days=2))
+    for worker_name, first_day_offset, last_day_offset, note in TIME_OFF:
+        body = CreateTimeOffRequest(
+            from_date=today + timedelta(days=first_day_offset),
+            to_date=today + timedelta(days=last_day_offset),
+            note=note,
+        )
+        create_time_off(body, user=provider.workers[worker_name], now=provider.now - timedelta(days=2))
     for worker_name, day_count in SCREENING_DAYS_LEFT_BY_WORKER_NAME.items():
         provider.workers[worker_name].screening_expiry_date = today + timedelta(days=day_count)
 

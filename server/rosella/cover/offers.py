@@ -2,14 +2,14 @@
 
 from datetime import datetime
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, insert, select
 
 from rosella.alerts.service import alert_coordinators, alert_users
 from rosella.cover.eligibility import Assignment, find_ineligibility_reasons, validate_eligibility
 from rosella.cover.errors import AlreadyCoveredError, CoverNotNeededError, OfferClosedError
 from rosella.cover.offer_recipients import list_active_workers, load_offer_history
 from rosella.cover.received_offers import get_offer_outcome
-from rosella.cover.schemas import OfferOutcome
+from rosella.cover.schemas import OfferOutcome, OfferResponse
 from rosella.cover.unavailability import validate_shift_not_ended
 from rosella.database import db
 from rosella.live_updates import publish_change
@@ -35,32 +35,35 @@ def list_recipient_ids(shift: Shift, coordinator: User) -> list[str]:
     return [worker.id for worker, reasons in zip(workers, reason_lists, strict=True) if not reasons]
 
 
-def send_offers(shift_id: str, *, coordinator: User, now: datetime) -> list[CoverOffer]:
+def insert_offers(shift: Shift, worker_ids: list[str], now: datetime) -> list[OfferResponse]:
+    shared_values = {
+        "org_id": shift.org_id,
+        "shift_id": shift.id,
+        "start": shift.start,
+        "end": shift.end,
+        "status": OfferStatus.PENDING,
+        "sent_at": now,
+        "responded_at": None,
+    }
+    rows = [{**shared_values, "id": create_id(), "worker_id": worker_id} for worker_id in worker_ids]
+    db.session.execute(insert(CoverOffer), rows)
+    return [OfferResponse.model_validate(row) for row in rows]
+
+
+def send_offers(shift_id: str, *, coordinator: User, now: datetime) -> list[OfferResponse]:
     """Offer the shift to every available worker who has no pending offer, and return the new offers."""
     shift = get_or_404(select_visible_shifts(coordinator), shift_id)
     if shift.status not in UNCOVERED_STATUSES:
         raise CoverNotNeededError(f"shift id={shift.id} has status={shift.status}")
     validate_shift_not_ended(shift, now)
     worker_ids = list_recipient_ids(shift, coordinator)
-    offers = [
-        CoverOffer(
-            id=create_id(),
-            org_id=shift.org_id,
-            shift_id=shift.id,
-            worker_id=worker_id,
-            start=shift.start,
-            end=shift.end,
-            status=OfferStatus.PENDING,
-            sent_at=now,
-        )
-        for worker_id in worker_ids
-    ]
-    db.session.add_all(offers)
+    if not worker_ids:
+        return []
+    offers = insert_offers(shift, worker_ids, now)
     body = f"Can you cover {format_shift_times(shift)}? The first to accept gets the shift."
     is_urgent = is_shift_urgent(shift.start, shift.end, now)
     alert_users(worker_ids, AlertKind.COVER_OFFER, shift.id, body, now=now, is_urgent=is_urgent)
-    if offers:
-        publish_change("offer", offers[0].id, org_id=shift.org_id, worker_ids=worker_ids)
+    publish_change("offer", offers[0].id, org_id=shift.org_id, worker_ids=worker_ids)
     return offers
 
 

@@ -8,6 +8,9 @@ from rosella.models.base import OrganisationRecord
 from rosella.models.shift import Shift
 from rosella.models.user import User
 
+# Without it, the cover board and its badge read every future shift of the organisation.
+Index(None, Shift.org_id, Shift.status, Shift.start)
+
 
 class UnavailabilityReason(StrEnum):
     ILLNESS = auto()
