@@ -16,8 +16,13 @@ test('Acceptance check 6: Worker unavailable', async ({ organisation, openApp })
   await workerPage.getByRole('button', { name: 'Tell my coordinators' }).click();
 
   await expect(coordinatorPage.getByText('Mia Rossi can’t attend · illness')).toBeVisible();
-  expect(await coordinator.api.get(`/shifts/${shift.id}`)).toMatchObject({ status: 'needs_cover', workerId: null });
+  expect(await coordinator.api.get(`/shifts/${shift.id}`)).toMatchObject({
+    status: 'needs_cover',
+    workerId: null,
+  });
   await coordinatorPage.getByRole('button', { name: 'Alerts' }).click();
   await expect(coordinatorPage.getByRole('button', { name: 'Unread, Cover needed' })).toBeVisible();
-  expect((await otherCoordinator.api.get('/alerts')).items).toContainEqual(expect.objectContaining({ kind: 'cover_needed', refId: shift.id }));
+  expect((await otherCoordinator.api.get('/alerts')).items).toContainEqual(
+    expect.objectContaining({ kind: 'cover_needed', refId: shift.id }),
+  );
 });

@@ -5,7 +5,10 @@ test('Acceptance check 7: First acceptance wins', async ({ organisation, openApp
   const workerA = await organisation.addWorker({ name: 'Tom Walsh' });
   const workerB = await organisation.addWorker({ name: 'Noah Patel' });
   const workerC = await organisation.addWorker({ name: 'Jack Lee' });
-  const shift = await organisation.addShift({ participant: await organisation.addParticipant(), worker: workerA });
+  const shift = await organisation.addShift({
+    participant: await organisation.addParticipant(),
+    worker: workerA,
+  });
   await workerA.api.post(`/shifts/${shift.id}/unavailable`, { reason: 'illness' });
   await coordinator.api.post(`/shifts/${shift.id}/offers`);
   const coordinatorPage = await openApp(coordinator);
@@ -25,6 +28,9 @@ test('Acceptance check 7: First acceptance wins', async ({ organisation, openApp
 
   await expect(pageC.getByText('Already covered.')).toBeVisible();
   await expect(coordinatorPage.getByText('No shifts need cover')).toBeVisible();
-  expect(await coordinator.api.get(`/shifts/${shift.id}`)).toMatchObject({ status: 'scheduled', workerId: workerB.id });
+  expect(await coordinator.api.get(`/shifts/${shift.id}`)).toMatchObject({
+    status: 'scheduled',
+    workerId: workerB.id,
+  });
   expect((await workerC.api.get('/offers')).items).toMatchObject([{ status: 'expired' }]);
 });

@@ -1,9 +1,15 @@
 import { expect, openTab, test } from '../support/fixtures';
 
-test('a sick call is covered with the alert, Offer to available and Accept', async ({ organisation, openApp }) => {
+test('a sick call is covered with the alert, Offer to available and Accept', async ({
+  organisation,
+  openApp,
+}) => {
   const sickWorker = await organisation.addWorker({ name: 'Tom Walsh' });
   const freeWorker = await organisation.addWorker({ name: 'Noah Patel' });
-  const shift = await organisation.addShift({ participant: await organisation.addParticipant(), worker: sickWorker });
+  const shift = await organisation.addShift({
+    participant: await organisation.addParticipant(),
+    worker: sickWorker,
+  });
   const coordinatorPage = await openApp(organisation.coordinator);
   const workerPage = await openApp(freeWorker);
   await coordinatorPage.getByRole('button', { name: 'Alerts' }).click();

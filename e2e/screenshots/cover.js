@@ -21,7 +21,12 @@ async function openCoverAlert({ page }) {
 async function addSickCall({ organisation }) {
   const participant = await organisation.addParticipant({ name: LONG_PARTICIPANT_NAME });
   const worker = await organisation.addWorker({ name: 'Tom Walsh' });
-  const shift = await organisation.addShift({ participant, worker, start: '2027-03-10 10:00', end: '2027-03-10 22:30' });
+  const shift = await organisation.addShift({
+    participant,
+    worker,
+    start: '2027-03-10 10:00',
+    end: '2027-03-10 22:30',
+  });
   await worker.api.post(`/shifts/${shift.id}/unavailable`, { reason: 'emergency' });
   return shift;
 }
@@ -62,7 +67,12 @@ defineScreenshots(
         await pressButton(page, 'Assign Jack Lee');
       },
     },
-    { name: 'board-everyone-declined', isEmpty: true, arrange: (context) => answerOffer(context, 'decline'), open: openBoard },
+    {
+      name: 'board-everyone-declined',
+      isEmpty: true,
+      arrange: (context) => answerOffer(context, 'decline'),
+      open: openBoard,
+    },
     { name: 'board-nobody-available', isEmpty: true, arrange: addSickCall, open: openBoard },
     {
       name: 'board-already-covered',

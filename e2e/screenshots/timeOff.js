@@ -9,7 +9,7 @@ async function openTimeOff({ page, account }) {
 
 async function openLoadedTimeOff({ page, account }) {
   await openTimeOff({ page, account });
-  await page.getByRole('button', { name: 'Remove time off' }).waitFor();
+  await page.getByRole('button', { name: 'Remove time off' }).first().waitFor();
 }
 
 async function fillTimeOffForm({ page, account }) {

@@ -8,7 +8,12 @@ export function buildUncoveredShift(fields) {
 
 /** Builds a pending offer of `shift`, by default to WORKER. */
 export function buildOffer(shift, { workerId = WORKER.id, ...fields } = {}) {
-  return createOfferRecord(shift, { id: `${shift.id}-${workerId}`, workerId, sentAt: toInstant('2027-03-08 07:00'), ...fields });
+  return createOfferRecord(shift, {
+    id: `${shift.id}-${workerId}`,
+    workerId,
+    sentAt: toInstant('2027-03-08 07:00'),
+    ...fields,
+  });
 }
 
 export function buildUnavailability(shift, fields) {

@@ -27,7 +27,9 @@ describe('Can’t attend', () => {
 
     await pressButton('Tell my coordinators');
 
-    expect(server.getRecords('unavailabilities')).toMatchObject([{ workerId: WORKER.id, reason: 'illness', note: 'Fever' }]);
+    expect(server.getRecords('unavailabilities')).toMatchObject([
+      { workerId: WORKER.id, reason: 'illness', note: 'Fever' },
+    ]);
     expect(screen.getByText('Your coordinators have been told')).toBeOnTheScreen();
   });
 
@@ -116,7 +118,9 @@ describe('Time off', () => {
 
     await pressButton('Save time off');
 
-    expect(server.getRecords('timeOff')).toMatchObject([{ workerId: WORKER.id, from: '2027-03-15', to: '2027-03-15' }]);
+    expect(server.getRecords('timeOff')).toMatchObject([
+      { workerId: WORKER.id, from: '2027-03-15', to: '2027-03-15' },
+    ]);
   });
 
   test('removes time off after a confirmation', async () => {

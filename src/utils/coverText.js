@@ -37,5 +37,7 @@ export function formatCandidateFigures({ completedShiftCount, weekMinutes }, shi
 export function formatNames(people) {
   const names = people.slice(0, MAX_LISTED_NAMES).map(({ name }) => name);
   const otherCount = people.length - names.length;
-  return otherCount > 0 ? `${names.join(', ')} ${preventWrapping(`and ${otherCount} more`)}` : names.join(', ');
+  return otherCount > 0
+    ? `${names.join(', ')} ${preventWrapping(`and ${otherCount} more`)}`
+    : names.join(', ');
 }

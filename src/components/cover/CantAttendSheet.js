@@ -18,7 +18,6 @@ const REASON_OPTIONS = Object.entries(UNAVAILABILITY_REASON_DISPLAY).map(([value
 
 const WORKER_TEXT = {
   introduction: 'You’ll come off this shift, and your coordinators will be told straight away.',
-  noteHint: 'Other workers can’t see your reason or note.',
   submitLabel: 'Tell my coordinators',
   offlineMessage: 'You’re offline. Reconnect to send this, or phone your coordinator.',
   confirmation: 'Your coordinators have been told',
@@ -27,7 +26,6 @@ const WORKER_TEXT = {
 function buildCoordinatorText(firstName) {
   return {
     introduction: `${firstName} will come off this shift, and it will go on the cover board.`,
-    noteHint: 'Other workers can’t see the reason or note.',
     submitLabel: 'Mark as needing cover',
     confirmation: `${firstName} is off this shift`,
   };
@@ -81,7 +79,7 @@ function CantAttendForm({ shift: initialShift, onDismiss, onRecorded }) {
         control={form.control}
         name="note"
         label="Note"
-        hint={text.noteHint}
+        hint="Other workers can’t see this."
         minLineCount={2}
         characterLimit={NOTE_CHARACTER_LIMIT}
       />

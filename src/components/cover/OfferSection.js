@@ -27,7 +27,11 @@ export function OfferSection({ shift, candidates }) {
     <>
       <OfferResponses waitingWorkers={waitingWorkers} declinedWorkers={declinedWorkers} />
       {waitingWorkers.length === 0 && recipients.length === 0 && (
-        <Notice tone="warning" title="Nobody is available" message="See all workers for the reasons, or open the shift to change its times." />
+        <Notice
+          tone="warning"
+          title="Nobody is available"
+          message="See all workers for the reasons, or open the shift to change its times."
+        />
       )}
       <SaveNotice error={error} errorTitle="Offers not sent" onRetry={() => sendOffers()} />
       {recipients.length > 0 && (hasNewRecipient || waitingWorkers.length === 0) && (
@@ -50,13 +54,21 @@ function OfferResponses({ waitingWorkers, declinedWorkers }) {
   if (waitingWorkers.length > 0) {
     return (
       <>
-        <Notice icon="send-outline" title={`Waiting for ${formatCount(waitingWorkers.length, 'worker')}`} message={formatNames(waitingWorkers)} />
-        {declinedWorkers.length > 0 && <IconRow icon="account-cancel-outline">{`Declined: ${declinedNames}`}</IconRow>}
+        <Notice
+          icon="send-outline"
+          title={`Waiting for ${formatCount(waitingWorkers.length, 'worker')}`}
+          message={formatNames(waitingWorkers)}
+        />
+        {declinedWorkers.length > 0 && (
+          <IconRow icon="account-cancel-outline">{`Declined: ${declinedNames}`}</IconRow>
+        )}
       </>
     );
   }
   if (declinedWorkers.length > 0) {
-    return <Notice tone="danger" icon="account-cancel-outline" title="Everyone declined" message={declinedNames} />;
+    return (
+      <Notice tone="danger" icon="account-cancel-outline" title="Everyone declined" message={declinedNames} />
+    );
   }
   return null;
 }

@@ -1,4 +1,4 @@
-import { ConfirmDialog, useSnackbar } from '..';
+import { ConfirmDialog, IconRow, useSnackbar } from '..';
 import { useSession } from '../../hooks/useSession';
 import { useDeleteTimeOff } from '../../hooks/useTimeOff';
 import { formatDateRange } from '../../utils/dateTimeFormat';
@@ -18,12 +18,14 @@ export function RemoveTimeOffDialog({ timeOff: { id, workerId, workerName, from,
       visible
       destructive
       title="Remove this time off?"
-      message={`${subject} will be available again for ${formatDateRange(from, to)}. Shifts that went to cover don’t come back unless a coordinator assigns them.`}
+      message={`${subject} can be rostered on these days again. Shifts that went to cover don’t come back unless a coordinator assigns them.`}
       confirmLabel="Remove"
       isSaving={deletion.isPending}
       error={deletion.error}
       onConfirm={() => deletion.mutate(id)}
       onDismiss={onDismiss}
-    />
+    >
+      <IconRow icon="calendar-remove-outline">{formatDateRange(from, to)}</IconRow>
+    </ConfirmDialog>
   );
 }

@@ -5,11 +5,11 @@ import {
   ConfirmDialog,
   DateField,
   FormSheet,
+  IconRow,
   PersonField,
   QueryState,
   Skeleton,
   TextField,
-  useSnackbar,
 } from '..';
 import { SIZE } from '../../constants/theme';
 import { useCreateTimeOff, usePreviewTimeOff } from '../../hooks/useTimeOff';
@@ -19,17 +19,14 @@ import { NOTE_CHARACTER_LIMIT, timeOffResolver } from '../../utils/absenceForms'
 import { formatDateRange } from '../../utils/dateTimeFormat';
 import { formatCount } from '../../utils/text';
 
-function formatConsequence({ from, to }, role) {
-  const dates = formatDateRange(from, to);
-  return role === 'worker'
-    ? `You’ll come off the roster for ${dates}, and your coordinators will be told.`
-    : `The worker will come off the roster for ${dates}, and will be told.`;
-}
+const CONSEQUENCE_BY_ROLE = {
+  worker: 'You’ll come off the roster for these days, and your coordinators will be told.',
+  coordinator: 'This worker will come off the roster for these days, and will get an alert.',
+};
 
 /** Adds time off, after a confirmation if it releases shifts. Without `workerId` it asks for the worker. */
-export function TimeOffSheet({ workerId, today, onDismiss }) {
+export function TimeOffSheet({ workerId, today, onSaved, onDismiss }) {
   const { user } = useSession();
-  const showSnackbar = useSnackbar();
   const [confirmation, setConfirmation] = useState(null);
   const form = useForm({
     resolver: timeOffResolver,
@@ -38,16 +35,7 @@ export function TimeOffSheet({ workerId, today, onDismiss }) {
   const { control } = form;
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const preview = usePreviewTimeOff();
-  const creation = useCreateTimeOff({
-    onSuccess({ shiftCount }) {
-      showSnackbar(
-        shiftCount > 0
-          ? `Time off saved. ${formatCount(shiftCount, 'shift needs', 'shifts need')} cover.`
-          : 'Time off saved',
-      );
-      onDismiss();
-    },
-  });
+  const creation = useCreateTimeOff({ onSuccess: onSaved });
 
   function handleSubmit(values) {
     creation.reset();
@@ -99,13 +87,17 @@ export function TimeOffSheet({ workerId, today, onDismiss }) {
         <ConfirmDialog
           visible
           title={`${formatCount(confirmation.shiftCount, 'shift')} will need cover`}
-          message={formatConsequence(confirmation.values, user.role)}
+          message={CONSEQUENCE_BY_ROLE[user.role]}
           confirmLabel="Confirm time off"
           isSaving={creation.isPending}
           error={creation.error}
           onConfirm={() => creation.mutate(confirmation.values)}
           onDismiss={() => setConfirmation(null)}
-        />
+        >
+          <IconRow icon="calendar-remove-outline">
+            {formatDateRange(confirmation.values.from, confirmation.values.to)}
+          </IconRow>
+        </ConfirmDialog>
       )}
     </>
   );

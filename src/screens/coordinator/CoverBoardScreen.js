@@ -49,7 +49,9 @@ function CoverList({ linkedShiftId, onOpenTimeOff }) {
   const linkedQuery = useCoverShift(linkedShiftId);
   const rows = buildBoardRows(query.data?.items ?? [], { linkedShiftId, now });
   const hasLinkedCard = linkedQuery.data ? isAwaitingWorker(linkedQuery.data, now) : linkedQuery.isLoading;
-  const [isExpandedById, setExpanded] = useExpansion(hasLinkedCard ? undefined : rows.find(({ type }) => type === 'shift')?.id);
+  const [isExpandedById, setExpanded] = useExpansion(
+    hasLinkedCard ? undefined : rows.find(({ type }) => type === 'shift')?.id,
+  );
 
   function renderRow({ item: { id, type, heading, shift } }) {
     if (type === 'heading') {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, EmptyState, QueryList, Screen, Text } from '../../components';
+import { Button, EmptyState, QueryList, Screen, Text, useSnackbar } from '../../components';
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { RemoveTimeOffDialog } from '../../components/timeOff/RemoveTimeOffDialog';
 import { TimeOffCard } from '../../components/timeOff/TimeOffCard';
@@ -12,9 +12,10 @@ import { useTimeOff } from '../../hooks/useTimeOff';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { useUser } from '../../hooks/useUsers';
 import { getLocalDate } from '../../utils/dateTime';
+import { formatCount } from '../../utils/text';
 
 /** A worker's own time off. A coordinator sees that of the `workerId` param, or of every worker without it. */
-export function TimeOffScreen({ route }) {
+export function TimeOffScreen({ navigation, route }) {
   const { user } = useSession();
   const isWorker = user.role === 'worker';
   const workerId = isWorker ? user.id : route.params?.workerId;
@@ -24,6 +25,23 @@ export function TimeOffScreen({ route }) {
   const isOnline = useIsOnline();
   const [isAdding, setIsAdding] = useState(false);
   const [timeOffToRemove, setTimeOffToRemove] = useState(null);
+  const showSnackbar = useSnackbar();
+
+  function handleSaved({ shiftCount }) {
+    setIsAdding(false);
+    if (shiftCount === 0) {
+      showSnackbar('Time off saved');
+      return;
+    }
+    const coverAction = {
+      label: 'Find cover',
+      onPress: () => navigation.navigate('Tabs', { screen: 'Cover' }, { pop: true }),
+    };
+    showSnackbar(
+      `Time off saved. ${formatCount(shiftCount, 'shift needs', 'shifts need')} cover.`,
+      isWorker ? undefined : coverAction,
+    );
+  }
 
   return (
     <Screen
@@ -62,13 +80,20 @@ export function TimeOffScreen({ route }) {
             title="No time off coming up"
             message={
               isWorker
-                ? 'Add the days you can’t work, and you won’t be rostered or offered shifts on them.'
+                ? 'You won’t be rostered or offered shifts on the days you add here.'
                 : 'Workers aren’t rostered or offered shifts on their days off.'
             }
           />
         }
       />
-      {isAdding && <TimeOffSheet workerId={workerId} today={today} onDismiss={() => setIsAdding(false)} />}
+      {isAdding && (
+        <TimeOffSheet
+          workerId={workerId}
+          today={today}
+          onSaved={handleSaved}
+          onDismiss={() => setIsAdding(false)}
+        />
+      )}
       {timeOffToRemove && (
         <RemoveTimeOffDialog timeOff={timeOffToRemove} onDismiss={() => setTimeOffToRemove(null)} />
       )}

@@ -18,7 +18,7 @@ export function CoverOffersScreen({ navigation }) {
       compact={rows.length > 0}
       icon="inbox-outline"
       title="No open offers"
-      message="You’ll get an alert when a shift you’re free for needs cover."
+      message="You’ll get an alert when there’s a new one."
       action={{ label: 'See my shifts', onPress: () => navigation.navigate('Home') }}
     />
   );

@@ -2,7 +2,12 @@ import { describeAwardWarning, formatIneligibilityError } from '../eligibilityTe
 
 test.each([
   [
-    { code: 'shift_conflict', participantName: 'Oliver Tran', start: '2027-03-12T22:00:00Z', end: '2027-03-13T02:00:00Z' },
+    {
+      code: 'shift_conflict',
+      participantName: 'Oliver Tran',
+      start: '2027-03-12T22:00:00Z',
+      end: '2027-03-13T02:00:00Z',
+    },
     'Mia already has a shift: Oliver Tran, Sat 09:00 – 13:00.',
   ],
   [{ code: 'time_off', fromDate: '2027-03-08', toDate: '2027-03-08' }, 'Mia has time off: 8 March.'],
@@ -12,7 +17,9 @@ test.each([
   ],
   [{ code: 'worker_inactive' }, 'Mia isn’t an active worker.'],
 ])('formats the refusal %j', (reason, expectedText) => {
-  expect(formatIneligibilityError({ ...reason, workerName: 'Mia Rossi' }, 'Australia/Sydney')).toBe(expectedText);
+  expect(formatIneligibilityError({ ...reason, workerName: 'Mia Rossi' }, 'Australia/Sydney')).toBe(
+    expectedText,
+  );
 });
 
 test.each([

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCandidate, buildOffer, buildUnavailability, buildUncoveredShift } from '../../../../jest/builders/cover';
+import {
+  buildCandidate,
+  buildOffer,
+  buildUnavailability,
+  buildUncoveredShift,
+} from '../../../../jest/builders/cover';
 import { buildShift } from '../../../../jest/builders/shifts';
 import { buildUser } from '../../../../jest/builders/users';
 import { WORKER } from '../../../../jest/fixtures';
@@ -40,7 +45,9 @@ test('shows who cannot attend the soonest shift', async () => {
 
 test('shows the figures and award warnings of a candidate', async () => {
   const warnings = [{ code: 'weekly_hours', clause: '25.1', minutes: 2400, limitMinutes: 2280 }];
-  await renderBoard({ candidates: [buildCandidate(NOAH, { completedShiftCount: 14, weekMinutes: 2160, warnings })] });
+  await renderBoard({
+    candidates: [buildCandidate(NOAH, { completedShiftCount: 14, weekMinutes: 2160, warnings })],
+  });
 
   expect(screen.getByText('14 shifts with Oliver · 36 h this week')).toBeOnTheScreen();
   expect(screen.getByText('Goes over 38 h')).toBeOnTheScreen();
@@ -68,7 +75,11 @@ test('retries offers that failed to send', async () => {
 
 test('shows who declined, with Offer again', async () => {
   const shift = buildUncoveredShift();
-  await renderBoard({ shifts: [shift], candidates: [buildCandidate(WORKER)], offers: [buildOffer(shift, { status: 'declined' })] });
+  await renderBoard({
+    shifts: [shift],
+    candidates: [buildCandidate(WORKER)],
+    offers: [buildOffer(shift, { status: 'declined' })],
+  });
 
   expect(screen.getByText(/Everyone declined/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Offer again (1)' })).toBeEnabled();
@@ -86,7 +97,10 @@ test('assigns a worker directly', async () => {
 
 test('says why an assignment was refused', async () => {
   const { server } = await renderBoard();
-  server.refuse('PATCH /shifts/:shiftId', { code: 'time_off', details: { ...TIME_OFF_REASON, workerName: NOAH.name } });
+  server.refuse('PATCH /shifts/:shiftId', {
+    code: 'time_off',
+    details: { ...TIME_OFF_REASON, workerName: NOAH.name },
+  });
 
   await pressButton('Assign Noah Patel');
   await pressButton('Assign');
@@ -95,7 +109,9 @@ test('says why an assignment was refused', async () => {
 });
 
 test('lists an ineligible worker with the reason instead of Assign', async () => {
-  await renderBoard({ candidates: [buildCandidate(NOAH, { reasons: [TIME_OFF_REASON], isOfferable: false })] });
+  await renderBoard({
+    candidates: [buildCandidate(NOAH, { reasons: [TIME_OFF_REASON], isOfferable: false })],
+  });
 
   await pressButton('See all workers');
 
@@ -113,7 +129,10 @@ test('calls a candidate', async () => {
 
 test('offers the linked shift rather than the soonest', async () => {
   const linkedShift = buildShift({ workerId: null, start: '2027-05-03 09:00' });
-  const { server } = await renderBoard({ shiftId: linkedShift.id, shifts: [buildUncoveredShift(), linkedShift] });
+  const { server } = await renderBoard({
+    shiftId: linkedShift.id,
+    shifts: [buildUncoveredShift(), linkedShift],
+  });
 
   await pressButton('Offer to available (2)');
 

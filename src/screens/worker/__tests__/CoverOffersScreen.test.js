@@ -8,7 +8,12 @@ const ACCEPT_ROUTE = 'POST /offers/:offerId/accept';
 
 function renderOffer(offerFields, options) {
   const shift = buildUncoveredShift({ start: '2027-03-08 15:00' });
-  return renderWorkerApp({ route: { name: 'Offers' }, shifts: [shift], offers: [buildOffer(shift, offerFields)], ...options });
+  return renderWorkerApp({
+    route: { name: 'Offers' },
+    shifts: [shift],
+    offers: [buildOffer(shift, offerFields)],
+    ...options,
+  });
 }
 
 test('says that there are no open offers', async () => {
