@@ -14,6 +14,17 @@ const PACKAGE_ROOTS = ['@expo/vector-icons', '@expo-google-fonts/figtree', 'date
   message: 'Import the module by its own path.',
 }));
 
+// Paper's Babel plugin leaves these names and all re-exports pointing at the package root.
+const PAPER_THEMES = {
+  name: 'react-native-paper',
+  importNames: ['MD3DarkTheme', 'MD3LightTheme'],
+  message: 'It bundles all of Paper. Extend DefaultTheme.',
+};
+const PAPER_RE_EXPORT = {
+  selector: "ExportNamedDeclaration[source.value='react-native-paper']",
+  message: 'A re-export bundles a second copy of Paper. Import the name, then export it.',
+};
+
 /** Forbids `files` to import from the `src/` directories named in `upperLayers`. */
 function restrictImports(files, upperLayers) {
   const layerPatterns = upperLayers.map((layer) => ({
@@ -24,7 +35,10 @@ function restrictImports(files, upperLayers) {
     files,
     ignores: ['**/__tests__/**'],
     rules: {
-      'no-restricted-imports': ['error', { paths: PACKAGE_ROOTS, patterns: [DEV_PATTERN, ...layerPatterns] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [...PACKAGE_ROOTS, PAPER_THEMES], patterns: [DEV_PATTERN, ...layerPatterns] },
+      ],
     },
   };
 }
@@ -39,6 +53,8 @@ module.exports = defineConfig([
     files: ['index.js', 'src/**'],
     rules: {
       'no-console': 'error',
+      'no-restricted-globals': ['error', 'window', 'document', 'localStorage'],
+      'no-restricted-syntax': ['error', PAPER_RE_EXPORT],
       'no-restricted-properties': [
         'error',
         ...[

@@ -8,6 +8,7 @@ const catalogue = { testDir: 'e2e/screenshots', testMatch: '*.js', use: { isSeed
 
 module.exports = defineConfig({
   forbidOnly: Boolean(process.env.CI),
+  workers: 2,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

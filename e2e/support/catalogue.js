@@ -49,12 +49,14 @@ const test = appTest.extend({
 /**
  * Declares the screen states of the calling file's feature. The `screenshots` project captures each in
  * both colour schemes and viewports, and the `accessibility` project runs axe on each in both schemes.
+ * `npm test` runs axe on the first entry only, which should be the feature's main screen.
  *
  * @param {CatalogueEntry[]} entries
  */
 export function defineScreenshots(entries) {
-  for (const entry of entries) {
-    test(entry.name, async ({ server, clock, openApp, getDemoAccount }, testInfo) => {
+  for (const [index, entry] of entries.entries()) {
+    const tag = index === 0 ? [] : '@secondary';
+    test(entry.name, { tag }, async ({ server, clock, openApp, getDemoAccount }, testInfo) => {
       const page = await openEntry(entry, { server, clock, openApp, getDemoAccount });
       for (const colorScheme of COLOUR_SCHEMES) {
         await page.emulateMedia({ colorScheme });

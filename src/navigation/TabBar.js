@@ -49,7 +49,7 @@ function TabButton({ tab: { label, icon, focusedIcon, useBadgeCount = () => 0 },
       role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={badgeCount ? `${label}, ${badgeCount} to check` : label}
-      // Five scaled labels do not fit. As in a system tab bar, a long press magnifies one on iOS.
+      // Five fully scaled labels do not fit. As in a system tab bar, a long press magnifies one on iOS.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
@@ -63,7 +63,7 @@ function TabButton({ tab: { label, icon, focusedIcon, useBadgeCount = () => 0 },
         variant={isSelected ? 'captionStrong' : 'caption'}
         tone={tone}
         centered
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1.15}
         style={styles.label}
       >
         {label}
