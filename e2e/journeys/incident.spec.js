@@ -16,11 +16,12 @@ test('an offline draft with a photo becomes a closed incident', async ({ organis
     await workerPage.getByText('Oliver Tran').first().waitFor();
     await workerPage.context().setOffline(true);
     await openIncidentForm(workerPage);
-    await expect(workerPage.getByText('call emergency services directly')).toBeVisible();
+    await expect(workerPage.getByRole('alert')).toContainText('call emergency services directly');
     await fillIncidentReport(workerPage);
     await choosePhoto(workerPage);
     await expect(workerPage.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
     await pressButton(workerPage, 'Save draft');
+    await openTab(workerPage, 'Home');
     await expect(workerPage.getByText('Not sent', { exact: true })).toBeVisible();
   });
 

@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { openTab } from './fixtures';
+import { selectOption } from './formActions';
 
 const PHOTO_PATH = path.resolve(__dirname, '../../assets/icon.png');
 
@@ -8,8 +9,7 @@ const PHOTO_PATH = path.resolve(__dirname, '../../assets/icon.png');
 export async function openIncidentForm(page) {
   await openTab(page, 'More');
   await page.getByRole('button', { name: 'Report incident' }).click();
-  await page.getByRole('button', { name: /^Participant/ }).click();
-  await page.getByRole('radio', { name: 'Oliver Tran' }).click();
+  await selectOption(page, 'Participant', 'Oliver Tran');
   await page.getByRole('textbox', { name: 'Location' }).fill('Back steps at home');
 }
 

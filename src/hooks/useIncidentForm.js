@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useServices } from '../contexts/ServicesContext';
@@ -52,7 +52,7 @@ export function useIncidentForm({ draftId, shiftId = null, participantId }) {
     const values = createBlankValues({ participantId, location, now: clock.getCurrentTime(), timeZone });
     return drafts.find(({ id }) => id === draftId) ?? { id: createId(), shiftId, values };
   });
-  const participantOptions = listParticipantOptions({ participants, shifts, draft: initialDraft });
+  const participantOptions = useMemo(() => listParticipantOptions({ participants, shifts, draft: initialDraft }), [participants, shifts, initialDraft]);
   // Offline the form only saves its draft, which may be incomplete.
   const form = useForm({
     resolver: isOnline ? createReportResolver(clock) : undefined,

@@ -66,14 +66,19 @@ export function useIncident(incidentId) {
 /**
  * A mutation of `incident` as it was when the caller mounted, so that a live update cannot make an open
  * form overwrite a colleague's change unnoticed. After a `stale_version` refusal, a retry uses the new version.
+ * Fields that the user did not change are left out, so the retry keeps the colleague's values for them.
  */
 export function useUpdateIncident(incident) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
+  const [initialIncident] = useState(incident);
   const [version, setVersion] = useState(incident.version);
 
   return useMutation({
-    mutationFn: (fields) => updateIncident(httpClient, incident.id, { version, ...fields }),
+    mutationFn(fields) {
+      const changedEntries = Object.entries(fields).filter(([name, value]) => value !== initialIncident[name]);
+      return updateIncident(httpClient, incident.id, { version, ...Object.fromEntries(changedEntries) });
+    },
     onSuccess: (updatedIncident) => writeIncidentToCache(queryClient, updatedIncident),
     onError({ code, details }) {
       if (code === 'stale_version') {

@@ -20,7 +20,7 @@ function useImageSource({ id, incidentId, file }, size) {
   return useQuery({
     queryKey: ['incidentImages', id, file ? 'local' : size],
     queryFn: () => (file ? files.getLocalImageSource(file) : getRemoteSource()),
-    staleTime: Infinity,
+    staleTime: 'static',
   });
 }
 
