@@ -85,7 +85,13 @@ defineScreenshots([
       await page.getByRole('button', { name: 'Retry' }).waitFor();
     },
   },
-  { name: 'list-long-names', user: 'coordinator', isEmpty: true, arrange: addOverdueIncident, open: openList },
+  {
+    name: 'list-long-names',
+    user: 'coordinator',
+    isEmpty: true,
+    arrange: addOverdueIncident,
+    open: openList,
+  },
   {
     name: 'export',
     user: 'coordinator',
@@ -104,7 +110,12 @@ defineScreenshots([
     },
   },
   { name: 'detail-unassessed', user: 'coordinator', open: ({ page }) => openIncident(page, /blister pack/) },
-  { name: 'detail-closed-offline', user: 'coordinator', isOffline: true, open: ({ page }) => openIncident(page, /kettle/) },
+  {
+    name: 'detail-closed-offline',
+    user: 'coordinator',
+    isOffline: true,
+    open: ({ page }) => openIncident(page, /kettle/),
+  },
   {
     name: 'detail-overdue',
     user: 'coordinator',

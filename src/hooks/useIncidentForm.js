@@ -52,7 +52,10 @@ export function useIncidentForm({ draftId, shiftId = null, participantId }) {
     const values = createBlankValues({ participantId, location, now: clock.getCurrentTime(), timeZone });
     return drafts.find(({ id }) => id === draftId) ?? { id: createId(), shiftId, values };
   });
-  const participantOptions = useMemo(() => listParticipantOptions({ participants, shifts, draft: initialDraft }), [participants, shifts, initialDraft]);
+  const participantOptions = useMemo(
+    () => listParticipantOptions({ participants, shifts, draft: initialDraft }),
+    [participants, shifts, initialDraft],
+  );
   // Offline the form only saves its draft, which may be incomplete.
   const form = useForm({
     resolver: isOnline ? createReportResolver(clock) : undefined,

@@ -4,29 +4,14 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useSnackbar } from '../components/Snackbar';
 import { useServices } from '../contexts/ServicesContext';
-import { useStores } from '../contexts/StoresContext';
 import { uploadIncidentPhoto } from '../services/api/incidents';
 import { useIncidentDrafts } from './useIncidentDrafts';
 import { incidentKeys } from './useIncidents';
 import { useOnForeground } from './useOnForeground';
+import { useOnReconnect } from './useOnReconnect';
 import { usePhotoUploads } from './usePhotoUploads';
 
 const UPLOAD_RETRY_INTERVAL_MS = 60_000;
-
-function useOnReconnect(callback) {
-  const { connectionStore } = useStores();
-  const handleReconnect = useEffectEvent(callback);
-
-  useEffect(
-    () =>
-      connectionStore.subscribe((state, previousState) => {
-        if (state.isOnline && !previousState.isOnline) {
-          handleReconnect();
-        }
-      }),
-    [connectionStore],
-  );
-}
 
 /** Sends the waiting photos one at a time. */
 function usePhotoSending() {

@@ -76,7 +76,9 @@ export function useUpdateIncident(incident) {
 
   return useMutation({
     mutationFn(fields) {
-      const changedEntries = Object.entries(fields).filter(([name, value]) => value !== initialIncident[name]);
+      const changedEntries = Object.entries(fields).filter(
+        ([name, value]) => value !== initialIncident[name],
+      );
       return updateIncident(httpClient, incident.id, { version, ...Object.fromEntries(changedEntries) });
     },
     onSuccess: (updatedIncident) => writeIncidentToCache(queryClient, updatedIncident),

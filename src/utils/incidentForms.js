@@ -1,5 +1,4 @@
 /** Validation of the incident forms. The limits come from the generated request schemas. */
-import { zodResolver } from '@hookform/resolvers/zod';
 import { z } from 'zod';
 
 import {
@@ -8,6 +7,7 @@ import {
   zReportableCategory,
   zUpdateIncidentRequest,
 } from '../services/api/generated/schemas';
+import { createFormResolver } from './formResolver';
 import { createInstantSchema } from './instantValue';
 
 const FIELD_MESSAGES = {
@@ -21,42 +21,25 @@ const FIELD_MESSAGES = {
   outcome: 'Write the outcome.',
 };
 
-const reportFields = zCreateIncidentRequest.shape;
 const reviewFields = zUpdateIncidentRequest.shape;
 
-function getFieldMessage({ code, maximum, path }) {
-  return code === 'too_big'
-    ? `Use ${maximum.toLocaleString('en-AU')} characters or fewer.`
-    : FIELD_MESSAGES[path[0]];
-}
-
 function createResolver(schema) {
-  return zodResolver(schema, { error: getFieldMessage });
-}
-
-function trimText(schema) {
-  return z.string().trim().pipe(schema);
+  return createFormResolver(schema, FIELD_MESSAGES);
 }
 
 export function createReportResolver(clock) {
   return createResolver(
     zCreateIncidentRequest.omit({ id: true, shiftId: true }).extend({
       occurredAt: createInstantSchema(() => clock.getCurrentTime()),
-      location: trimText(reportFields.location),
-      description: trimText(reportFields.description),
-      actionsTaken: trimText(reportFields.actionsTaken),
-      witnesses: trimText(reportFields.witnesses),
     }),
   );
 }
 
 export const incidentUpdateResolver = createResolver(
-  zAddIncidentUpdateRequest
-    .extend({ body: trimText(zAddIncidentUpdateRequest.shape.body) })
-    .refine(({ body, informedParties }) => body !== '' || informedParties.length > 0, {
-      path: ['body'],
-      error: 'Write an update, or choose who was told.',
-    }),
+  zAddIncidentUpdateRequest.refine(({ body, informedParties }) => body !== '' || informedParties.length > 0, {
+    path: ['body'],
+    error: 'Write an update, or choose who was told.',
+  }),
 );
 
 function createAssessmentSchema(otherFields) {
@@ -77,18 +60,13 @@ export function createAssessmentResolver(incident) {
   return createResolver(createAssessmentSchema({ awareAt }));
 }
 
-export const closingResolver = createResolver(
-  createAssessmentSchema({ outcome: trimText(reviewFields.outcome) }),
-);
+export const closingResolver = createResolver(createAssessmentSchema({ outcome: reviewFields.outcome }));
 
 export function createCommissionRecordResolver(timeFieldName, clock) {
   return createResolver(
     z.object({
       [timeFieldName]: createInstantSchema(() => clock.getCurrentTime()),
-      commissionReference: z
-        .string()
-        .transform((text) => text.trim() || null)
-        .pipe(reviewFields.commissionReference),
+      commissionReference: reviewFields.commissionReference,
     }),
   );
 }

@@ -1,5 +1,5 @@
 import {
-  INCIDENT_TYPE_DISPLAY,
+  INCIDENT_TYPE_LABELS,
   REPORTABLE_CATEGORY_DISPLAY,
   SEVERITY_DISPLAY,
 } from '../constants/labels/incidents';
@@ -23,7 +23,7 @@ function listReportLines(report, timeZone) {
     `Participant: ${report.participantName}`,
     `When: ${formatDateTime(report.occurredAt, timeZone)}`,
     `Where: ${report.location.replace(/\s+/g, ' ')}`,
-    `Type: ${INCIDENT_TYPE_DISPLAY[report.type].label}`,
+    `Type: ${INCIDENT_TYPE_LABELS[report.type]}`,
     `Severity: ${SEVERITY_DISPLAY[report.severity].label}`,
     `What happened: ${report.description}`,
     `Immediate actions: ${report.actionsTaken}`,

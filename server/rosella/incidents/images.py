@@ -30,18 +30,19 @@ def decode_image(content: bytes) -> Image.Image:
     if image.width * image.height > MAX_IMAGE_PIXEL_COUNT:
         raise Image.DecompressionBombError
     orientation = image.getexif().get(ExifTags.Base.Orientation)
-    resize_image(image, PhotoSize.FULL)
 
-    pixels = image.convert("RGBA")
-    clean_image = Image.new("RGB", image.size, "white")
+    pixels = shrink_image(image, PhotoSize.FULL).convert("RGBA")
+    clean_image = Image.new("RGB", pixels.size, "white")
     clean_image.paste(pixels, mask=pixels)
     clean_image.getexif()[ExifTags.Base.Orientation] = orientation
     return ImageOps.exif_transpose(clean_image)
 
 
-def resize_image(image: Image.Image, size: PhotoSize) -> None:
-    max_edge_pixels = MAX_EDGE_PIXELS_BY_SIZE[size]
-    image.thumbnail((max_edge_pixels, max_edge_pixels))
+def shrink_image(image: Image.Image, size: PhotoSize) -> Image.Image:
+    scale = MAX_EDGE_PIXELS_BY_SIZE[size] / max(image.size)
+    if scale >= 1:
+        return image
+    return image.resize((max(1, round(image.width * scale)), max(1, round(image.height * scale))))
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
@@ -57,9 +58,7 @@ def convert_upload(content: bytes) -> dict[PhotoSize, bytes]:
         image = decode_image(content)
     except Image.DecompressionBombError:
         raise ImageTooLargeError(f"file has more than {MAX_IMAGE_PIXEL_COUNT} pixels") from None
-    except (OSError, SyntaxError, ValueError):
+    except (IndexError, OSError, SyntaxError, ValueError):
         raise InvalidImageError(f"file is not a complete image in formats={ACCEPTED_FORMATS}") from None
 
-    full_jpeg = encode_jpeg(image)
-    resize_image(image, PhotoSize.THUMBNAIL)
-    return {PhotoSize.FULL: full_jpeg, PhotoSize.THUMBNAIL: encode_jpeg(image)}
+    return {size: encode_jpeg(shrink_image(image, size)) for size in PhotoSize}

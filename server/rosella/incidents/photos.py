@@ -7,7 +7,7 @@ from sqlalchemy import select
 from werkzeug.utils import secure_filename
 
 from rosella.database import db, restart_transaction
-from rosella.errors import RuleError
+from rosella.errors import ApiError, RuleError
 from rosella.incidents.images import convert_upload
 from rosella.incidents.photo_storage import delete_photo_files, write_photo_files
 from rosella.incidents.queries import get_incident
@@ -60,7 +60,7 @@ def add_photo(
     # Another upload may have committed while this one was outside the write lock.
     try:
         stored_photo = check_upload(incident, body.id)
-    except Exception:
+    except ApiError:
         delete_photo_files(storage_key)
         raise
     if stored_photo:

@@ -30,6 +30,12 @@ def build_exif(tag, value):
     return exif
 
 
+def build_image_with_damaged_orientation():
+    content = build_image(exif=build_exif(ExifTags.Base.Orientation, 6))
+    # The orientation entry claims nine values and holds one.
+    return content.replace(b"\x01\x12\x00\x03\x00\x00\x00\x01", b"\x01\x12\x00\x03\x00\x00\x00\x09")
+
+
 @pytest.mark.parametrize(
     ("image_format", "mode"),
     [("JPEG", "RGB"), ("JPEG", "CMYK"), ("PNG", "RGBA"), ("PNG", "P"), ("WEBP", "RGB")],
@@ -44,10 +50,11 @@ def test_coordinator_gets_the_reporters_photo_as_jpeg(
     assert (image.format, image.size) == ("JPEG", (40, 30))
 
 
-def test_thumbnail_is_at_most_480_pixels(worker_client, incident):
-    path = upload_and_get_path(worker_client, incident, build_image(size=(960, 720)))
+@pytest.mark.parametrize(("size", "thumbnail_size"), [((960, 720), (480, 360)), ((60_000, 16), (480, 1))])
+def test_thumbnail_is_at_most_480_pixels(worker_client, incident, size, thumbnail_size):
+    path = upload_and_get_path(worker_client, incident, build_image(size=size))
 
-    assert download_image(worker_client, f"{path}?size=thumbnail").size == (480, 360)
+    assert download_image(worker_client, f"{path}?size=thumbnail").size == thumbnail_size
 
 
 def test_metadata_is_stripped(worker_client, incident):
@@ -72,6 +79,7 @@ def test_orientation_is_applied_to_the_pixels(worker_client, incident):
         pytest.param(lambda: b"<svg></svg>", (422, "invalid_image"), id="not an image"),
         pytest.param(lambda: b"", (422, "invalid_image"), id="empty"),
         pytest.param(lambda: build_image(size=(400, 300))[:1000], (422, "invalid_image"), id="truncated"),
+        pytest.param(build_image_with_damaged_orientation, (422, "invalid_image"), id="damaged EXIF"),
         pytest.param(lambda: build_image().ljust(10 * 2**20 + 1), (413, "image_too_large"), id="over 10 MB"),
         pytest.param(lambda: bytes(12 * 2**20), (413, "payload_too_large"), id="over the body limit"),
         pytest.param(

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { ChoiceField } from '..';
+import { ChoiceField, SectionTitle } from '..';
 import { listOptions, REPORTABLE_CATEGORY_DISPLAY } from '../../constants/labels/incidents';
 
 const CATEGORY_OPTIONS = listOptions(REPORTABLE_CATEGORY_DISPLAY);
@@ -16,19 +16,19 @@ export function AssessmentFields({ form }) {
 
   return (
     <>
+      <SectionTitle title="Is this reportable?" trailing="Allegations count" />
       <ChoiceField
-        required
+        labelHidden
         control={control}
         name="reportableCategory"
-        label="Is this reportable? Allegations count."
+        label="Is this reportable?"
         options={CATEGORY_OPTIONS}
         hint={REPORTABLE_CATEGORY_DISPLAY[category]?.hint}
-        onChange={() => setValue('harmCaused', null)}
+        onChange={(nextCategory) => nextCategory !== category && setValue('harmCaused', null)}
       />
       {category === 'restrictive_practice' && (
         <ChoiceField
           required
-          segmented
           control={control}
           name="harmCaused"
           label="Did it harm the participant?"

@@ -48,7 +48,7 @@ export function DeadlineCard({ incident, onOpenSheet }) {
         icon="help-circle-outline"
         label="Not assessed yet"
         headline="Is this reportable?"
-        message={`If it is, your time to tell the NDIS Commission started ${formatTimestamp(incident.awareAt, now, timeZone)}. Allegations count.`}
+        message={`Allegations count. The NDIS Commission’s deadlines run from when you became aware: ${formatTimestamp(incident.awareAt, now, timeZone)}.`}
         actionLabel="Assess incident"
         onPress={() => onOpenSheet('assessment')}
       />

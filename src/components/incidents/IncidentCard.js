@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider, Icon, Row, Text } from '..';
-import { INCIDENT_TYPE_DISPLAY, SEVERITY_DISPLAY } from '../../constants/labels/incidents';
+import { INCIDENT_TYPE_LABELS, SEVERITY_DISPLAY } from '../../constants/labels/incidents';
 import { SPACING } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useSession } from '../../hooks/useSession';
@@ -33,7 +33,7 @@ export function IncidentCard({ incident, hidesParticipant }) {
   const isCoordinator = useSession().user.role === 'coordinator';
   const nextAction = isCoordinator && getNextAction(incident, now);
   const facts = [
-    INCIDENT_TYPE_DISPLAY[incident.type].label,
+    INCIDENT_TYPE_LABELS[incident.type],
     formatTimestamp(incident.occurredAt, now, timeZone),
     isCoordinator && incident.reporterName,
   ];

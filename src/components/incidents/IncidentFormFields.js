@@ -1,12 +1,14 @@
 import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { ChoiceField, FormSection, PersonField, SwitchField, TextField } from '..';
-import { INCIDENT_TYPE_DISPLAY, listOptions, SEVERITY_DISPLAY } from '../../constants/labels/incidents';
+import { INCIDENT_TYPE_LABELS, listOptions, SEVERITY_DISPLAY } from '../../constants/labels/incidents';
+import { SPACING } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { InstantField } from './InstantField';
 import { MAX_PHOTO_COUNT, PhotoGallery } from './PhotoGallery';
 
-const TYPE_OPTIONS = listOptions(INCIDENT_TYPE_DISPLAY);
+const TYPE_OPTIONS = Object.entries(INCIDENT_TYPE_LABELS).map(([value, label]) => ({ value, label }));
 const SEVERITY_OPTIONS = listOptions(SEVERITY_DISPLAY);
 
 function PhotosField({ control }) {
@@ -27,11 +29,12 @@ function PhotosField({ control }) {
   );
 }
 
-export function IncidentFormFields({ control, participantOptions }) {
+/** `isLocked` ignores touches, since an edit made while the report is being sent would be lost. */
+export function IncidentFormFields({ control, participantOptions, isLocked }) {
   const severity = useWatch({ control, name: 'severity' });
 
   return (
-    <>
+    <View style={[styles.sections, isLocked && styles.locked]}>
       <FormSection title="Who, when and where">
         <PersonField
           required
@@ -45,7 +48,6 @@ export function IncidentFormFields({ control, participantOptions }) {
         <InstantField control={control} name="occurredAt" />
         <TextField
           required
-          selectTextOnFocus
           control={control}
           name="location"
           label="Location"
@@ -57,7 +59,6 @@ export function IncidentFormFields({ control, participantOptions }) {
         <ChoiceField required control={control} name="type" label="Type" options={TYPE_OPTIONS} />
         <ChoiceField
           required
-          segmented
           control={control}
           name="severity"
           label="Severity"
@@ -75,7 +76,7 @@ export function IncidentFormFields({ control, participantOptions }) {
         <TextField
           control={control}
           name="witnesses"
-          label="Witnesses"
+          label="Witnesses (optional)"
           icon="account-multiple-outline"
           autoCapitalize="words"
           returnKeyType="done"
@@ -95,6 +96,11 @@ export function IncidentFormFields({ control, participantOptions }) {
       <FormSection title="Photos" trailing={`Optional, up to ${MAX_PHOTO_COUNT}`}>
         <PhotosField control={control} />
       </FormSection>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.md },
+  locked: { pointerEvents: 'none' },
+});

@@ -20,7 +20,8 @@ function useImageSource({ id, incidentId, file }, size) {
   return useQuery({
     queryKey: ['incidentImages', id, file ? 'local' : size],
     queryFn: () => (file ? files.getLocalImageSource(file) : getRemoteSource()),
-    staleTime: 'static',
+    // A photo never changes, but a failed download is tried again on reconnection.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
   });
 }
 

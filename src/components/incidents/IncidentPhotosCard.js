@@ -2,7 +2,7 @@ import { Card, Notice } from '..';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatCount } from '../../utils/text';
-import { PhotoGallery } from './PhotoGallery';
+import { MAX_PHOTO_COUNT, PhotoGallery } from './PhotoGallery';
 
 /** The incident's stored photos, and those on this phone that are still to be sent. */
 export function IncidentPhotosCard({ incident }) {
@@ -17,7 +17,14 @@ export function IncidentPhotosCard({ incident }) {
   const refusedPhotos = unsentPhotos.filter(({ error }) => error && !error.isRetryable);
 
   return (
-    <Card title="Photos" trailing={sendingCount > 0 && `Sending ${formatCount(sendingCount, 'photo')}…`}>
+    <Card
+      title="Photos"
+      trailing={
+        sendingCount > 0
+          ? `Sending ${formatCount(sendingCount, 'photo')}…`
+          : `${photos.length} of ${MAX_PHOTO_COUNT}`
+      }
+    >
       {retryableCount > 0 && (
         <Notice
           tone="warning"

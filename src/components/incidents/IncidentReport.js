@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Divider, IconRow, Row, Text } from '..';
-import { INCIDENT_TYPE_DISPLAY } from '../../constants/labels/incidents';
+import { INCIDENT_TYPE_LABELS } from '../../constants/labels/incidents';
 import { SPACING } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -38,7 +38,7 @@ export function IncidentReport({ incident }) {
           <View style={styles.names}>
             <Text variant="cardTitle">{incident.participantName}</Text>
             <Text tone="secondary">
-              {`${INCIDENT_TYPE_DISPLAY[incident.type].label} · reported by ${incident.reporterName}`}
+              {`${INCIDENT_TYPE_LABELS[incident.type]} · reported by ${incident.reporterName}`}
             </Text>
           </View>
         </Row>

@@ -28,7 +28,7 @@ function DraftCard({ draft }) {
       <Text variant="bodyStrong">{facts.filter(Boolean).join(' · ')}</Text>
       <Text tone="secondary">
         {isOnline
-          ? 'It’s only on this phone. Nobody has been told yet.'
+          ? 'It’s only on this phone until you submit it.'
           : 'Send it when you’re back online. If it’s urgent, call emergency services directly.'}
       </Text>
       {isOnline ? (

@@ -1,18 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { DateField, FormSheet, TextField } from '..';
 import { useAddPublicHoliday } from '../../hooks/usePublicHolidays';
 import { zAddPublicHolidayRequest } from '../../services/api/generated/schemas';
+import { createFormResolver } from '../../utils/formResolver';
 
-const { date, name } = zAddPublicHolidayRequest.shape;
-const FIELD_MESSAGES = {
+const resolver = createFormResolver(zAddPublicHolidayRequest, {
   date: 'Choose the date.',
-  name: `Enter a name of up to ${name.maxLength} characters.`,
-};
-const resolver = zodResolver(z.object({ date, name: z.string().trim().pipe(name) }), {
-  error: ({ path }) => FIELD_MESSAGES[path[0]],
+  name: 'Enter the holiday’s name.',
 });
 
 export function AddPublicHolidaySheet({ onDismiss, onAdded }) {

@@ -1,10 +1,10 @@
-export const INCIDENT_TYPE_DISPLAY = {
-  injury: { label: 'Injury', icon: 'bandage' },
-  behaviour: { label: 'Behaviour', icon: 'account-alert-outline' },
-  medication: { label: 'Medication', icon: 'pill' },
-  property: { label: 'Property', icon: 'home-alert-outline' },
-  abuse_neglect: { label: 'Abuse or neglect', icon: 'hand-back-left-outline' },
-  other: { label: 'Other', icon: 'dots-horizontal' },
+export const INCIDENT_TYPE_LABELS = {
+  injury: 'Injury',
+  behaviour: 'Behaviour',
+  medication: 'Medication',
+  property: 'Property',
+  abuse_neglect: 'Abuse or neglect',
+  other: 'Other',
 };
 
 export const SEVERITY_DISPLAY = {
@@ -60,7 +60,7 @@ export const INFORMED_PARTY_LABELS = {
   police: 'Police',
 };
 
-/** Converts one of the tables above to the options of a choice field. */
+/** Converts a `*_DISPLAY` table to the options of a choice field. */
 export function listOptions(displayByValue) {
-  return Object.entries(displayByValue).map(([value, display]) => ({ value, ...display }));
+  return Object.entries(displayByValue).map(([value, { label, tone }]) => ({ value, label, tone }));
 }

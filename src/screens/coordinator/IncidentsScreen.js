@@ -6,6 +6,7 @@ import {
   ChoiceChips,
   EmptyState,
   Fab,
+  Notice,
   QueryList,
   Screen,
   SectionTitle,
@@ -20,10 +21,7 @@ import { useIncidents, useOutstandingIncidents } from '../../hooks/useIncidents'
 import { CoordinatorHeader } from '../../navigation/CoordinatorHeader';
 import { buildIncidentRows } from '../../utils/incidentRows';
 
-const STATUS_OPTIONS = [
-  { value: undefined, label: 'All' },
-  ...listOptions(INCIDENT_STATUS_DISPLAY).map(({ value, label }) => ({ value, label })),
-];
+const STATUS_OPTIONS = [{ value: undefined, label: 'All' }, ...listOptions(INCIDENT_STATUS_DISPLAY)];
 const EMPTY_TITLE_BY_STATUS = {
   submitted: 'No new reports',
   under_review: 'Nothing under review',
@@ -40,6 +38,8 @@ export function IncidentsScreen({ navigation }) {
     outstandingIncidents: outstandingQuery.data ?? [],
     status,
   });
+
+  const reportAction = { label: 'Report incident', onPress: () => navigation.navigate('IncidentForm', {}) };
 
   function renderRow({ item: { incident, title }, index }) {
     if (incident) {
@@ -71,7 +71,8 @@ export function IncidentsScreen({ navigation }) {
     <EmptyState
       icon="shield-check-outline"
       title="No incidents reported."
-      message="You’ll be alerted as soon as a worker reports one. Tap + to report one yourself."
+      message="You’ll be alerted as soon as a worker reports one."
+      action={reportAction}
     />
   );
 
@@ -82,14 +83,25 @@ export function IncidentsScreen({ navigation }) {
       toolbar={
         <ChoiceChips scrollable label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
       }
-      fab={<Fab label="Report incident" onPress={() => navigation.navigate('IncidentForm', {})} />}
+      fab={<Fab {...reportAction} />}
     >
       <QueryList
         query={query}
         items={rows}
         renderItem={renderRow}
         getItemType={({ incident }) => (incident ? 'incident' : 'title')}
-        header={<UnsentIncidentCard />}
+        header={
+          <>
+            <UnsentIncidentCard />
+            {outstandingQuery.isError && query.isSuccess && (
+              <Notice
+                tone="warning"
+                title="Couldn’t check which incidents need action"
+                action={{ label: 'Retry', onPress: () => outstandingQuery.refetch() }}
+              />
+            )}
+          </>
+        }
         skeleton={<SkeletonCards count={4} lineCount={4} />}
         empty={empty}
         onRefresh={() => Promise.all([query.refetch(), outstandingQuery.refetch()])}

@@ -1,9 +1,9 @@
 import { Fragment, useState } from 'react';
 
 import {
+  Button,
   Card,
   Divider,
-  Fab,
   IconButton,
   Notice,
   QueryState,
@@ -56,14 +56,14 @@ export function PublicHolidaysScreen({ navigation }) {
     <Screen
       title="Public holidays"
       toolbar={<YearSelector year={year} onChange={setYear} />}
-      fab={<Fab label="Add a public holiday" onPress={() => setIsAdding(true)} />}
+      footer={<Button icon="plus" label="Add a public holiday" onPress={() => setIsAdding(true)} />}
       onRefresh={query.refetch}
     >
       {state ? (
         <Notice
           icon="map-outline"
           title={STATE_LABELS[state]}
-          message="These days have their own column in payroll exports, and whole days don’t count towards an incident’s 5-day form."
+          message="Used for payroll exports, and for counting business days to an incident’s 5-day form."
         />
       ) : (
         <Notice

@@ -10,7 +10,7 @@ import { useSubmitIncident } from '../../hooks/useSubmitIncident';
 
 const KEEP_DRAFT_DIALOG = {
   title: 'This report hasn’t been sent',
-  message: 'Nobody is told until you submit it. It stays on this phone as a draft.',
+  message: 'Coordinators can’t see it until you submit it. It stays on this phone as a draft.',
   confirmLabel: 'Keep as draft',
   destructive: false,
 };
@@ -81,7 +81,11 @@ export function IncidentFormScreen({ navigation, route }) {
       onSaved={leaveScreen}
     >
       <EmergencyNotice isOnline={isOnline} />
-      <IncidentFormFields control={form.control} participantOptions={participantOptions} />
+      <IncidentFormFields
+        control={form.control}
+        participantOptions={participantOptions}
+        isLocked={submission.isPending}
+      />
       <ConfirmDialog
         destructive
         visible={isConfirmingDiscard && !draftRemoval.isSuccess}

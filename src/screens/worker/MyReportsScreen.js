@@ -5,12 +5,13 @@ import { useIncidents } from '../../hooks/useIncidents';
 
 export function MyReportsScreen({ navigation }) {
   const query = useIncidents();
+  const reportAction = { label: 'Report incident', onPress: () => navigation.navigate('IncidentForm', {}) };
 
   return (
     <Screen
       scrollable={false}
       title="My reports"
-      fab={<Fab label="Report incident" onPress={() => navigation.navigate('IncidentForm', {})} />}
+      fab={<Fab {...reportAction} />}
     >
       <QueryList
         query={query}
@@ -22,7 +23,8 @@ export function MyReportsScreen({ navigation }) {
           <EmptyState
             icon="shield-check-outline"
             title="No incidents reported."
-            message="Reports you send appear here, with their progress. Tap + to report one."
+            message="Reports you send appear here, with their progress."
+ action={reportAction}
           />
         }
       />

@@ -18,11 +18,13 @@ test.each([
 });
 
 test('an incident with both records has no next deadline', () => {
-  expect(getNextDeadline(buildReportableIncident({ notifiedAt: SENT_AT, fiveDayFormSubmittedAt: SENT_AT }))).toBeNull();
+  expect(
+    getNextDeadline(buildReportableIncident({ notifiedAt: SENT_AT, fiveDayFormSubmittedAt: SENT_AT })),
+  ).toBeNull();
 });
 
 test('the instruction names both deadlines in the organisation’s time zone', () => {
-  expect(formatDeadlineInstruction(buildReportableIncident(), toInstant('2027-03-09 06:00'), 'Australia/Sydney')).toBe(
-    'Tell the NDIS Commission through its portal by 07:40 today. The 5-day form is due Mon 15 March.',
-  );
+  expect(
+    formatDeadlineInstruction(buildReportableIncident(), toInstant('2027-03-09 06:00'), 'Australia/Sydney'),
+  ).toBe('Tell the NDIS Commission through its portal by 07:40 today. The 5-day form is due Mon 15 March.');
 });

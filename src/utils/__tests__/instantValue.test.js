@@ -10,5 +10,7 @@ test('an unedited time in the repeated hour keeps its second occurrence', () => 
 test('a time that daylight saving skips is refused with the reason', () => {
   const { error } = schema.safeParse(resolveInstantValue({ date: '2027-10-03', time: '02:30' }, SYDNEY));
 
-  expect(error.issues).toMatchObject([{ message: 'That time doesn’t exist, because the clocks go forward that night.' }]);
+  expect(error.issues).toMatchObject([
+    { message: 'That time doesn’t exist, because the clocks go forward that night.' },
+  ]);
 });

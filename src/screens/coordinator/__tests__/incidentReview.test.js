@@ -36,7 +36,9 @@ describe('the Incidents list', () => {
   test('puts an incident with a deadline first, with its countdown', async () => {
     await renderList([CLOSED_INCIDENT, buildReportableIncident()]);
 
-    expect(screen.getAllByRole('button', { name: /Injury/ })[0]).toHaveTextContent(/23 h 40 min left to notify/);
+    expect(screen.getAllByRole('button', { name: /Injury/ })[0]).toHaveTextContent(
+      /23 h 40 min left to notify/,
+    );
   });
 
   test('counts the incidents that need action on its tab', async () => {
@@ -92,7 +94,12 @@ describe('the incident detail', () => {
     await pressButton('Save assessment');
 
     expect(listPatchBodies(app)).toEqual([
-      { version: 1, reportableCategory: 'restrictive_practice', harmCaused: false, awareAt: toInstant('2027-03-08 07:20') },
+      {
+        version: 1,
+        reportableCategory: 'restrictive_practice',
+        harmCaused: false,
+        awareAt: toInstant('2027-03-08 07:20'),
+      },
     ]);
   });
 
@@ -131,7 +138,11 @@ describe('the incident detail', () => {
 
   test('keeps the outcome after a stale version and sends it with the new one', async () => {
     const app = await renderDetail(buildReportableIncident());
-    app.server.refuse('PATCH /incidents/:incidentId', { status: 409, code: 'stale_version', details: { version: 4 } });
+    app.server.refuse('PATCH /incidents/:incidentId', {
+      status: 409,
+      code: 'stale_version',
+      details: { version: 4 },
+    });
     await pressButton('Close with outcome');
     await enterText('Outcome', 'Handrail fitted.');
     await pressButton('Close incident');

@@ -9,13 +9,21 @@ import { enterText, pickTime, pressRadio } from '../../../../jest/formActions';
 import { pressButton, renderWorkerApp } from '../../../../jest/renderApp';
 
 const SHIFT = buildShift({ start: '2027-03-08 09:00' });
-const FORM_ROUTE = { name: 'IncidentForm', params: { shiftId: SHIFT.id, participantId: SHIFT.participantId } };
+const FORM_ROUTE = {
+  name: 'IncidentForm',
+  params: { shiftId: SHIFT.id, participantId: SHIFT.participantId },
+};
 const DETAIL_ROUTE = { name: 'IncidentDetail', params: { incidentId: 'incident-1' } };
 const UPLOAD_ROUTE = 'POST /incidents/:incidentId/photos';
 const UNAVAILABLE = { status: 503, code: 'service_unavailable' };
 
 function renderForm(options) {
-  return renderWorkerApp({ shifts: [SHIFT], participants: [buildParticipant()], route: FORM_ROUTE, ...options });
+  return renderWorkerApp({
+    shifts: [SHIFT],
+    participants: [buildParticipant()],
+    route: FORM_ROUTE,
+    ...options,
+  });
 }
 
 async function renderFilledForm() {
