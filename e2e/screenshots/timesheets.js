@@ -1,6 +1,6 @@
 import { defineScreenshots } from '../support/catalogue';
 import { openTab } from '../support/fixtures';
-import { pickTime } from '../support/formActions';
+import { pickTime, selectOption } from '../support/formActions';
 import { clockShift } from '../support/timesheets';
 
 const LONG_NAME = 'Anastasia Wilhelmina Featherstonehaugh-Papadopoulos-Nguyen';
@@ -22,6 +22,12 @@ function describeCoordinatorState(name, ...buttonNames) {
 
 function describeWorkerState(name, ...buttonNames) {
   return { name, user: 'Mia Rossi', open: buildOpener('Hours', ...buttonNames) };
+}
+
+async function filterByWorker({ page }) {
+  await openTab(page, 'Timesheets');
+  await selectOption(page, 'Worker', 'Priya Sharma');
+  await page.getByText('Ready to approve').waitFor();
 }
 
 async function addOvernightEntry({ organisation, clock }) {
@@ -62,7 +68,16 @@ defineScreenshots([
   describeWorkerState('hours'),
   describeWorkerState('hours-corrected', 'Corrected'),
   describeWorkerState('hours-kilometres', 'Not approved yet', 'Kilometres driven'),
-  describeWorkerState('cancellations', 'short-notice cancellation'),
+  { name: 'list-one-worker', user: 'coordinator', open: filterByWorker },
+  {
+    name: 'cancellations',
+    user: 'coordinator',
+    async open({ page }) {
+      await filterByWorker({ page });
+      await page.getByRole('button', { name: 'short-notice cancellation' }).click();
+      await page.getByText('Notice:').waitFor();
+    },
+  },
   { ...describeCoordinatorState('list-long-names'), ...LONG_NAME_OPTIONS },
   { ...describeCoordinatorState('entry-long-names', 'Variance'), ...LONG_NAME_OPTIONS },
   { ...describeCoordinatorState('list-offline'), isOffline: true },

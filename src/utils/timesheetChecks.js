@@ -56,8 +56,13 @@ function buildLocationCheck(entry, events) {
   if (locatedEvents[0].distanceMetres === null) {
     return UNCHECKED_LOCATION_CHECK;
   }
-  const text = locatedEvents.map(describeDistance).join('\n');
-  return { label: 'On site', icon: 'map-marker-check-outline', tone: 'success', text };
+  const [furthestEvent] = locatedEvents.sort((first, second) => second.distanceMetres - first.distanceMetres);
+  return {
+    label: 'On site',
+    icon: 'map-marker-check-outline',
+    tone: 'success',
+    text: describeDistance(furthestEvent),
+  };
 }
 
 /** @returns {{ label: string, icon: string, tone: string, text: string }[]} */

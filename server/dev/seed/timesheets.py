@@ -54,6 +54,15 @@ def add_queued_event(shift: Shift, kind: ClockKind, instant: datetime, lat_offse
     record_clock_event(body, worker=worker, now=instant + timedelta(minutes=47))
 
 
+def cancel_for_participant(provider: DemoProvider, shift: Shift, *, notice: timedelta) -> None:
+    cancel_shift(
+        shift.id,
+        CancellationRequester.PARTICIPANT,
+        coordinator=provider.coordinator,
+        now=shift.start - notice,
+    )
+
+
 def start_edit_after_end(shift: Shift, user: User) -> RowEdit:
     return start_edit(shift.id, EntryRequest(), user=user, now=shift.end + timedelta(hours=1))
 
@@ -76,12 +85,14 @@ def add_overlapping_entries(provider: DemoProvider) -> None:
 
 def add_events_needing_review(provider: DemoProvider) -> None:
     shift = add_past_shift(provider, "Liam", "Harvey", days_ago=11, start_hour=10)
-    cancelled_at = shift.start - timedelta(minutes=20)
-    cancel_shift(
-        shift.id, CancellationRequester.PARTICIPANT, coordinator=provider.coordinator, now=cancelled_at
-    )
+    cancel_for_participant(provider, shift, notice=timedelta(minutes=20))
     add_queued_event(shift, ClockKind.IN, shift.start - timedelta(minutes=2))
     add_queued_event(shift, ClockKind.OUT, shift.end + timedelta(minutes=3))
+
+
+def add_short_notice_cancellation(provider: DemoProvider) -> None:
+    shift = add_past_shift(provider, "Priya", "Isla", days_ago=12, start_hour=10)
+    cancel_for_participant(provider, shift, notice=timedelta(days=2, hours=3))
 
 
 def add_correction_request(provider: DemoProvider) -> None:
@@ -115,3 +126,4 @@ def seed_timesheets(provider: DemoProvider) -> None:
     add_flagged_entries(provider)
     add_overlapping_entries(provider)
     add_events_needing_review(provider)
+    add_short_notice_cancellation(provider)

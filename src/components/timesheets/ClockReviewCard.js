@@ -37,6 +37,10 @@ function ReviewForm({ entry, events }) {
         ))}
       </View>
       {entry.clockedInAt && <Text tone="secondary">An accepted time replaces the one above.</Text>}
+      {entry.shiftStatus === 'scheduled' &&
+        events.some((event) => event.reviewReason !== 'shift_reassigned') && (
+          <Text tone="secondary">This shift is still on the roster. Accepting marks it as worked.</Text>
+        )}
       <DecisionButtons
         variables={{ shiftId, workerId, version, clockEventIds }}
         acceptMutation={acceptMutation}

@@ -8,6 +8,11 @@ import { canApproveEntry } from '../../utils/timesheetRows';
 import { Button, Columns, SaveNotice, useSnackbar } from '..';
 import { CorrectionSheet } from './CorrectionSheet';
 
+/** A correction is the main action when nothing else can give the entry its hours. */
+function getCorrectionVariant({ clockedMinutes, needsReview, correctionRequested }) {
+  return clockedMinutes === null && !needsReview && !correctionRequested ? 'filled' : 'outlined';
+}
+
 function CorrectTimesSheet({ entry, onDismiss }) {
   const showSnackbar = useSnackbar();
   const mutation = useCorrectTimes(() => {
@@ -66,7 +71,7 @@ export function CoordinatorEntryActions({ entry, onApproved }) {
       <SaveNotice isOffline={!isOnline} offlineMessage="You’re offline. Reconnect to change these hours." />
       <Columns gap="sm">
         <Button
-          variant={canApproveEntry(entry) ? 'outlined' : 'filled'}
+          variant={getCorrectionVariant(entry)}
           label="Correct times"
           disabled={!isOnline}
           onPress={() => setIsCorrecting(true)}
@@ -90,7 +95,7 @@ export function WorkerEntryActions({ entry }) {
     <>
       <SaveNotice isOffline={!isOnline} offlineMessage="You’re offline. Reconnect to ask for a correction." />
       <Button
-        variant={entry.clockedMinutes === null ? 'filled' : 'outlined'}
+        variant={getCorrectionVariant(entry)}
         icon="clock-edit-outline"
         label={entry.correctionRequested ? 'Change my request' : 'Ask for a correction'}
         disabled={!isOnline}

@@ -25,7 +25,7 @@ function HoursColumn({ label, duration, times, tone }) {
 export function EntrySummaryCard({ entry, isCoordinator }) {
   const timeZone = useTimeZone();
   const name = isCoordinator ? entry.workerName : entry.participantName;
-  const dateText = formatDate(entry.date);
+
   const clockChange = formatClockChange(
     { start: entry.clockedInAt ?? entry.start, end: entry.clockedOutAt ?? entry.end },
     timeZone,
@@ -39,12 +39,13 @@ export function EntrySummaryCard({ entry, isCoordinator }) {
           <Text variant="featured" tone="primary">
             {name}
           </Text>
-          <Text variant="bodyStrong">
-            {isCoordinator ? `${dateText} · ${entry.participantName}` : dateText}
-          </Text>
+          <Text variant="bodyStrong">{formatDate(entry.date, 'long')}</Text>
         </View>
       </Row>
-      <IconRow icon="map-marker-outline">{entry.address}</IconRow>
+      <View style={styles.facts}>
+        {isCoordinator && <IconRow icon="account-heart-outline">{entry.participantName}</IconRow>}
+        <IconRow icon="map-marker-outline">{entry.address}</IconRow>
+      </View>
       <Divider />
       <Columns>
         <HoursColumn
@@ -77,4 +78,5 @@ export function EntrySummaryCard({ entry, isCoordinator }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   heading: { flex: 1 },
+  facts: { gap: SPACING.xs },
 });

@@ -13,6 +13,7 @@ import { EntryRowContent } from './EntryRowContent';
 export function HoursRow({ entry }) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
+  const [weekday, day, month] = formatDate(entry.date, 'short').split(' ');
   const tags = [...new Set([getApprovalTag(entry), ...listEntryTags(entry)])];
 
   return (
@@ -23,9 +24,12 @@ export function HoursRow({ entry }) {
     >
       <View style={styles.date}>
         <Text variant="caption" tone="secondary">
-          {formatDate(entry.date, 'weekday')}
+          {weekday}
         </Text>
-        <Text variant="screenTitle">{formatDate(entry.date, 'day')}</Text>
+        <Text variant="screenTitle">{day}</Text>
+        <Text variant="caption" tone="secondary">
+          {month}
+        </Text>
       </View>
       <EntryRowContent
         entry={entry}

@@ -44,6 +44,7 @@ export function TimesheetsSummary({ filter, worker, totals, isApproving, onAppro
           label="Export"
           disabled={!isOnline}
           onPress={() => setIsExportOpen(true)}
+          style={styles.exportButton}
         />
       </Row>
       {!isOnline && (
@@ -64,5 +65,7 @@ export function TimesheetsSummary({ filter, worker, totals, isApproving, onAppro
 }
 
 const styles = StyleSheet.create({
-  approveButton: { flexGrow: 1, flexBasis: 170 },
+  // On a narrow screen Export wraps to a line of its own and fills it.
+  approveButton: { flexGrow: 100, flexShrink: 1 },
+  exportButton: { flexGrow: 1 },
 });
