@@ -61,7 +61,7 @@ export const shiftRoutes = [
       return Object.assign(shift, {
         status: 'cancelled',
         cancelledAt: now.toISOString(),
-        cancellationRequestedBy: body.requestedBy ?? null,
+        cancellationRequestedBy: body.requestedBy ?? 'provider',
         version: shift.version + 1,
       });
     },

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, IconRow, Row, ShiftStatusTag, Text } from '..';
+import { SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getClockState } from '../../utils/clockState';
-import { formatClockedDuration } from '../../utils/clockText';
 import { formatShiftTimes, formatTimeRange } from '../../utils/dateTimeFormat';
 import { FeaturedName } from './FeaturedName';
 import { ShiftFacts } from './ShiftFacts';
@@ -21,7 +21,7 @@ export function ShiftSummaryCard({ shift, now }) {
   };
 
   return (
-    <Card featured>
+    <Card featured style={styles.card}>
       <Row gap="md">
         <Avatar name={shift.participantName} size={48} />
         <Row spread wrap style={styles.heading}>
@@ -36,7 +36,7 @@ export function ShiftSummaryCard({ shift, now }) {
       </Row>
       {clockedInAt && clockedOutAt && (
         <IconRow icon="clock-check-outline" action={!shift.isWaitingToSend && timesheetAction}>
-          {`${formatTimeRange(clockedInAt, clockedOutAt, timeZone)} · ${formatClockedDuration(shift)}`}
+          {`Clocked ${formatTimeRange(clockedInAt, clockedOutAt, timeZone)}`}
         </IconRow>
       )}
       <ShiftFacts shift={shift} />
@@ -45,6 +45,8 @@ export function ShiftSummaryCard({ shift, now }) {
 }
 
 const styles = StyleSheet.create({
+  // A smaller gap would overlap the touch targets of Timesheet and Directions.
+  card: { gap: SPACING.lg },
   heading: { flex: 1 },
   text: { flexShrink: 1 },
 });

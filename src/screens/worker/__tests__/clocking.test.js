@@ -8,7 +8,7 @@ import { pressButton, renderWorkerApp } from '../../../../jest/renderApp';
 
 const SHIFT = buildShift({ start: '2027-03-08 09:00', end: '2027-03-08 13:00' });
 const OPEN_SHIFT = buildShift({ status: 'in_progress', clockedInAt: '2027-03-08 08:58' });
-const PARTICIPANT = buildParticipant({ id: SHIFT.participantId, supportSummary: 'Uses a picture board.' });
+const PARTICIPANT = buildParticipant();
 
 const getButton = (name) => screen.getByRole('button', { name });
 const queryButton = (name) => screen.queryByRole('button', { name });

@@ -6,7 +6,7 @@ import { buildShift } from '../../../../jest/builders/shifts';
 import { pressButton, renderWorkerApp } from '../../../../jest/renderApp';
 
 const SHIFT = buildShift({ start: '2027-03-08 09:00', end: '2027-03-08 13:00' });
-const PARTICIPANT = buildParticipant({ id: SHIFT.participantId, supportSummary: 'Uses a picture board.' });
+const PARTICIPANT = buildParticipant({ supportSummary: 'Uses a picture board.' });
 const CACHE_WRITE_DELAY_MS = 2000;
 
 const getButton = (name) => screen.getByRole('button', { name });
