@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../src/App';
 import { createDevServices } from './createDevServices';
 import { AppWithDevMenu } from './devMenu/AppWithDevMenu';
 import { readLaunchOptions } from './launchOptions';
+
+// The default on a phone. Without it, a browser keeps the controls of inactive tabs focusable.
+enableScreens();
 
 const { apiUrl, isDevMenuVisible } = readLaunchOptions();
 const services = createDevServices({ apiUrl });

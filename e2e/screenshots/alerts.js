@@ -77,14 +77,15 @@ defineScreenshots([
   },
   {
     name: 'render-error-recovery',
-    user: 'worker',
+    user: 'coordinator',
     async open({ page }) {
-      await expect(page.getByRole('tablist', { name: 'Main' })).toBeVisible();
-      // An invalid date makes the next screen throw while it renders.
       await page.evaluate(() => {
-        window.rosellaServices.clock.getCurrentTime = () => new Date(NaN);
+        window.rosellaServices.dateTimePicker.PickerDialog = () => {
+          throw new Error('Render failure arranged by the catalogue');
+        };
       });
-      await openTab(page, 'Alerts');
+      await page.getByRole('button', { name: 'Create shift' }).click();
+      await page.getByRole('button', { name: /^Start, / }).click();
       await expect(page.getByRole('button', { name: 'Restart Rosella' })).toBeVisible();
     },
   },
