@@ -6,7 +6,7 @@ from datetime import date, datetime, time, timedelta
 from random import Random
 from typing import Any
 
-from sqlalchemy import insert
+from sqlalchemy import insert, true
 
 from rosella.database import db
 from rosella.local_time import combine_to_utc, get_local_date, get_week_start
@@ -20,6 +20,7 @@ from rosella.models.participant import Participant
 from rosella.models.shift import Shift
 from rosella.models.timesheet import TimesheetEntry
 from rosella.models.user import User
+from rosella.timesheets.clean_entries import recheck_entries
 
 FIRST_NAMES = ("Mia", "Noah", "Aisha", "Tom", "Jack", "Priya", "Liam", "Sofia", "Daniel", "Chloe", "Ben")
 LAST_NAMES = ("Rossi", "Patel", "Khan", "Walsh", "Lee", "Sharma", "Nguyen", "Okafor", "Haddad", "Murphy")
@@ -197,5 +198,6 @@ def generate_provider(worker_count: int, week_count: int, now: datetime) -> Synt
                     provider, worker_index, last_week_start + timedelta(weeks=week_offset, days=day_offset)
                 )
         generator.insert_rows()
+    recheck_entries(true(), now)
     db.session.commit()
     return provider

@@ -23,6 +23,7 @@ from rosella.shifts.changes import ShiftChange
 from rosella.shifts.lifecycle import apply_changes
 from rosella.shifts.queries import build_shift_detail
 from rosella.shifts.transitions import ShiftEvent
+from rosella.timesheets.clean_entries import recheck_worker_entries
 
 
 class ClockMismatchError(RuleError):
@@ -84,6 +85,7 @@ def record_clock_event(body: ClockEventRequest, *, worker: User, now: datetime) 
         clock_in(event, worker)
     else:
         clock_out(event, worker, entry)
+    recheck_worker_entries(worker.id, event.effective_time, now)
     return event, True
 
 

@@ -26,6 +26,7 @@ from rosella.shifts.changes import ShiftChange
 from rosella.shifts.lifecycle import apply_changes
 from rosella.shifts.service import build_cancellation
 from rosella.shifts.transitions import ShiftEvent
+from rosella.timesheets.clean_entries import recheck_participant_entries
 
 
 def build_participant_response(participant: Participant, user: User) -> ParticipantResponse:
@@ -92,6 +93,7 @@ def update_participants(
     if previous_address_by_id:
         move_home_shifts(previous_address_by_id, coordinator=coordinator, now=now)
     if changed_ids:
+        recheck_participant_entries(changed_ids, now)
         worker_ids = db.session.scalars(select_rostered_worker_ids(changed_ids, now)).all()
         publish_change("participant", changed_ids[0], org_id=coordinator.org_id, worker_ids=worker_ids)
 
