@@ -18,7 +18,10 @@ export function OfferSection({ shift, candidates }) {
         offers.length > 0 ? `Offered to ${formatCount(offers.length, 'worker')}` : 'Nobody else is available',
       ),
   });
-  const waitingWorkers = candidates.filter(({ offerStatus }) => offerStatus === 'pending');
+  // A worker who has become ineligible keeps their pending offer but cannot accept it.
+  const waitingWorkers = candidates.filter(
+    ({ offerStatus, reasons }) => offerStatus === 'pending' && reasons.length === 0,
+  );
   const declinedWorkers = candidates.filter(({ offerStatus }) => offerStatus === 'declined');
   const recipients = candidates.filter(({ isOfferable }) => isOfferable);
   const hasNewRecipient = recipients.some(({ offerStatus }) => offerStatus === null);

@@ -83,13 +83,15 @@ function CoverList({ linkedShiftId, onOpenTimeOff }) {
         </>
       }
       empty={
-        <EmptyState
-          compact={Boolean(linkedShiftId)}
-          tone="success"
-          icon="account-check-outline"
-          title={linkedShiftId ? 'No other shifts need cover' : 'No shifts need cover'}
-          message="When a worker can’t attend, the shift appears here and you get an alert."
-        />
+        !hasLinkedCard && (
+          <EmptyState
+            compact={Boolean(linkedShiftId)}
+            tone="success"
+            icon="account-check-outline"
+            title={linkedShiftId ? 'No other shifts need cover' : 'No shifts need cover'}
+            message="When a worker can’t attend, the shift appears here and you get an alert."
+          />
+        )
       }
       footer={
         query.data && (

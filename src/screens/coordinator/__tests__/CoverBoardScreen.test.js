@@ -85,6 +85,17 @@ test('shows who declined, with Offer again', async () => {
   expect(screen.getByRole('button', { name: 'Offer again (1)' })).toBeEnabled();
 });
 
+test('does not wait for a worker who can no longer accept', async () => {
+  const shift = buildUncoveredShift();
+  const candidate = buildCandidate(WORKER, {
+    reasons: [{ code: 'screening_expired', expiryDate: '2027-03-07' }],
+    isOfferable: false,
+  });
+  await renderBoard({ shifts: [shift], candidates: [candidate], offers: [buildOffer(shift)] });
+
+  expect(screen.getByText('Nobody is available')).toBeOnTheScreen();
+});
+
 test('assigns a worker directly', async () => {
   const { server } = await renderBoard();
 
