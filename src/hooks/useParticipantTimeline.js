@@ -53,10 +53,12 @@ export function useParticipantTimeline({ participantId, includesIncidents, filte
   const category = filter in CASE_NOTE_CATEGORY_DISPLAY ? filter : undefined;
   const noteSource = useNoteSource({ participantId, category, search });
   const incidentSource = useIncidentSource(participantId, includesIncidents);
-  const sources = [
-    filter !== 'incidents' && noteSource,
-    includesIncidents && !category && incidentSource,
-  ].filter(Boolean);
+  // Incidents are not stored on the phone, and waiting for them offline would hide the notes that are.
+  const areIncidentsAvailable = useIsOnline() || incidentSource.query.data !== undefined;
+  const sources = [filter === 'incidents' ? incidentSource : noteSource];
+  if (filter === 'all' && includesIncidents && areIncidentsAvailable) {
+    sources.push(incidentSource);
+  }
 
   return {
     query: combineQueries(sources.map(({ query }) => query)),

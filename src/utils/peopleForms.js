@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { z } from 'zod';
-
 import { zCreateParticipantRequest, zCreateUserRequest } from '../services/api/generated/schemas';
 import { coordinatesTextSchema, formatCoordinates } from './coordinates';
+import { createFormResolver } from './formResolver';
 
 const PHONE_MESSAGE = 'Enter a phone number, like 0491 570 006.';
 const FIELD_MESSAGES = {
@@ -14,22 +12,7 @@ const FIELD_MESSAGES = {
   ndisNumber: 'An NDIS number has nine digits.',
 };
 
-function getFieldMessage({ code, maximum, path }) {
-  return code === 'too_big'
-    ? `Use ${maximum.toLocaleString('en-AU')} characters or fewer.`
-    : FIELD_MESSAGES[path[0]];
-}
-
-/** Validates with `schema` after trimming each text. An empty text becomes null where the field allows it. */
-function createResolver(schema) {
-  function normaliseValue([name, value]) {
-    const trimmedValue = typeof value === 'string' ? value.trim() : value;
-    const isCleared = trimmedValue === '' && schema.shape[name].safeParse(null).success;
-    return [name, isCleared ? null : trimmedValue];
-  }
-  const normaliseValues = (values) => Object.fromEntries(Object.entries(values).map(normaliseValue));
-  return zodResolver(z.preprocess(normaliseValues, schema), { error: getFieldMessage });
-}
+const createResolver = (schema) => createFormResolver(schema, FIELD_MESSAGES);
 
 export const newUserResolver = createResolver(zCreateUserRequest);
 export const existingUserResolver = createResolver(zCreateUserRequest.omit({ active: true }));
