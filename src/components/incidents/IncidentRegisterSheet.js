@@ -19,8 +19,8 @@ export function IncidentRegisterSheet({ onDismiss }) {
 
   function exportRange(range) {
     const fileName = `incident-register-${range.from}-to-${range.to}.csv`;
-    const download = (httpClient) => exportIncidentRegister(httpClient, range);
-    csvExport.mutate({ fileName, download }, { onSuccess: onDismiss });
+    const downloadRegister = (httpClient) => exportIncidentRegister(httpClient, range);
+    csvExport.mutate({ fileName, download: downloadRegister }, { onSuccess: onDismiss });
   }
 
   return (
