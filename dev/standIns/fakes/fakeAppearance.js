@@ -1,11 +1,4 @@
+/** A browser and Jest have no native dialogs for the preference to reach. */
 export function createFakeAppearance() {
-  let preference = 'system';
-
-  return {
-    setPreference(nextPreference) {
-      preference = nextPreference;
-    },
-
-    getPreference: () => preference,
-  };
+  return { setPreference() {} };
 }

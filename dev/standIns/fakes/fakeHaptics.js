@@ -6,8 +6,6 @@ export function createFakeHaptics() {
 
   return {
     playedEffects,
-    playImpact: createPlayer('impact'),
-    playSelection: createPlayer('selection'),
     playSuccess: createPlayer('success'),
     playError: createPlayer('error'),
   };

@@ -8,7 +8,6 @@ export function createFakeLinks() {
 
   return {
     openedLinks,
-    openUrl: (url) => recordLink({ type: 'url', url }),
     callPhone: (phoneNumber) => recordLink({ type: 'call', phoneNumber }),
     openDirections: (destination) => recordLink({ type: 'directions', ...destination }),
     openSettings: () => recordLink({ type: 'settings' }),

@@ -14,8 +14,6 @@ async function openUrl(url) {
 }
 
 export const links = {
-  openUrl,
-
   /** @type {(phoneNumber: string) => Promise<boolean>} */
   callPhone: (phoneNumber) => openUrl(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`),
 
