@@ -1,6 +1,7 @@
 import { minutesInHour } from 'date-fns/constants';
 
 import { getLocalDate, getLocalTime } from './dateTime';
+import { getDaysBetween } from './dateTimeCalendar';
 import { formatDateTime, formatDuration, formatHours } from './dateTimeFormat';
 
 const METRES_IN_KILOMETRE = 1000;
@@ -38,14 +39,20 @@ export function formatClockTime(instant, timeZone, impliedDate) {
 }
 
 /**
- * Returns "09:00 – 13:00", "22:00 – Tue 9 Mar, 06:00" or, without `end`, "From 09:00".
+ * Returns "09:00 – 13:00", "22:00 – 06:00 next day" or, without `end`, "From 09:00".
  * `start` has its date unless that is `impliedDate`.
  */
 export function formatClockTimes(start, end, timeZone, impliedDate) {
   const startText = formatClockTime(start, timeZone, impliedDate);
-  return end
-    ? `${startText} – ${formatClockTime(end, timeZone, getLocalDate(start, timeZone))}`
-    : `From ${startText}`;
+  if (!end) {
+    return `From ${startText}`;
+  }
+  const startDate = getLocalDate(start, timeZone);
+  const endsNextDay = getDaysBetween(startDate, getLocalDate(end, timeZone)) === 1;
+  const endText = endsNextDay
+    ? `${getLocalTime(end, timeZone)} next day`
+    : formatClockTime(end, timeZone, startDate);
+  return `${startText} – ${endText}`;
 }
 
 export function formatEntryTimes({ clockedInAt, clockedOutAt, date }, timeZone) {

@@ -92,15 +92,12 @@ def validate_no_overlap(shift_id: str, worker_id: str, start: datetime, end: dat
 
 
 def suggest_times(times: ClockTimes, rostered_end: datetime, other: OverlappingEntry) -> ClockTimes | None:
-    """Return `times` shortened to leave out `other`, or None if no minute would remain."""
-    if count_minutes(times.clock_in, other.start) > 0:
-        # Overlapping a shift that began long after the rostered end indicates a forgotten clock-out.
-        is_late_clock_out = (
-            times.clock_in < rostered_end and count_minutes(rostered_end, other.start) > MAX_VARIANCE_MINUTES
-        )
-        return ClockTimes(
-            clock_in=times.clock_in, clock_out=rostered_end if is_late_clock_out else other.start
-        )
-    if count_minutes(other.end, times.clock_out) > 0:
-        return ClockTimes(clock_in=other.end, clock_out=times.clock_out)
-    return None
+    """Return `times` shortened to leave out `other`, or None if that would lose rostered work."""
+    ends_after_other = count_minutes(other.end, times.clock_out) > 0
+    if count_minutes(times.clock_in, other.start) <= 0:
+        return ClockTimes(clock_in=other.end, clock_out=times.clock_out) if ends_after_other else None
+    # A clock-out long after the next clock-in was forgotten, so it says nothing about the real end.
+    is_clock_out_forgotten = count_minutes(other.start, times.clock_out) > MAX_VARIANCE_MINUTES
+    if is_clock_out_forgotten and times.clock_in < rostered_end <= other.end:
+        return ClockTimes(clock_in=times.clock_in, clock_out=min(rostered_end, other.start))
+    return None if ends_after_other else ClockTimes(clock_in=times.clock_in, clock_out=other.start)

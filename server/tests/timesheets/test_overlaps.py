@@ -48,6 +48,20 @@ def test_clock_out_tapped_hours_late_suggests_the_rostered_end(coordinator_clien
     assert get_detail(coordinator_client, shift)["suggestedTimes"]["clockOut"] == "2027-03-08T02:00:00Z"
 
 
+def test_overtime_until_the_next_shift_is_kept_in_the_suggestion(coordinator_client, worker):
+    shift = create_entry(worker, clock_out="14:02")
+    create_entry(worker, "14:00", "18:00")
+
+    assert get_detail(coordinator_client, shift)["suggestedTimes"]["clockOut"] == "2027-03-08T03:00:00Z"
+
+
+def test_nothing_is_suggested_that_would_lose_rostered_work(coordinator_client, worker):
+    shift = create_entry(worker)
+    create_entry(worker, "13:00", "15:00", clock_in="12:45", clock_out="12:46")
+
+    assert get_detail(coordinator_client, shift)["suggestedTimes"] is None
+
+
 def test_entry_that_overlaps_an_open_later_entry_cannot_be_approved(coordinator_client, worker):
     shift = create_entry(worker, "07:00", "09:00")
     send_clock_event(create_shift(worker), "in", "08:50")

@@ -9,13 +9,18 @@ import { Row, Tag, Text } from '..';
 /** The text of a list row: `title` and `subtitle` beside the entry's hours, above its `tags`. */
 export function EntryRowContent({ entry, title, subtitle, tags }) {
   const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? undefined : 2;
 
   return (
     <View style={styles.content}>
       <View style={!isLargeText && styles.columns}>
         <View style={!isLargeText && styles.names}>
-          <Text variant="cardTitle">{title}</Text>
-          <Text tone="secondary">{subtitle}</Text>
+          <Text variant="cardTitle" numberOfLines={maxLineCount}>
+            {title}
+          </Text>
+          <Text tone="secondary" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
         </View>
         <View style={!isLargeText && styles.hours}>
           <Text variant="cardTitle" tabular>

@@ -7,7 +7,7 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatClockTime, formatClockTimes } from '../../utils/timesheetFormat';
 import { Button, Card, Columns, IconRow, SaveNotice, Text, useSnackbar } from '..';
 
-const CORRECTION_REASON = 'Overlapped another shift. The shared time is counted there.';
+const CORRECTION_REASON = 'Overlapped another shift';
 
 function getSuggestionLabel({ suggestedTimes, clockedInAt, date }, timeZone) {
   return suggestedTimes.clockIn === clockedInAt

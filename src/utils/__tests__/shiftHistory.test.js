@@ -35,7 +35,7 @@ test('a correction has its times and reason', () => {
 
   const [item] = buildItems({ action: 'correct_times', reason: 'Flat battery', ...times });
 
-  expect(item.body).toBe('Mon 8 Mar, 22:00 – Tue 9 Mar, 06:00\n“Flat battery”');
+  expect(item.body).toBe('Mon 8 Mar, 22:00 – 06:00 next day\n“Flat battery”');
 });
 
 test('approvals name their worker when the shift has two', () => {
