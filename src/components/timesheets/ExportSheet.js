@@ -45,9 +45,9 @@ export function ExportSheet({ filter, worker, totals, onDismiss }) {
   function shareCsv(option) {
     const { exportKind, title, warning } = option;
     const fileName = `${exportKind}-${filter.from}-to-${filter.to}.csv`;
-    const download = (httpClient) => exportTimesheets(httpClient, exportKind, filter);
+    const downloadExport = (httpClient) => exportTimesheets(httpClient, exportKind, filter);
     csvExport.mutate(
-      { fileName, download, option },
+      { fileName, download: downloadExport, option },
       {
         onSuccess() {
           showSnackbar(warning ? `${title} exported. ${warning}.` : `${title} exported`);
