@@ -5,11 +5,12 @@ import { useServices } from '../contexts/ServicesContext';
 import { useStores } from '../contexts/StoresContext';
 import { getRecentCaseNotesQueryOptions } from './useCaseNotes';
 import { useOnForeground } from './useOnForeground';
+import { useOnReconnect } from './useOnReconnect';
 import { shiftKeys, writeShiftToCache } from './useShifts';
 
 /** Runs the offline queue while mounted, flushes it on foreground and reconnection, and updates the cache. */
 export function useQueueSending() {
-  const { queueStore, connectionStore } = useStores();
+  const { queueStore } = useStores();
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
   const { startSending, stopSending, flushEntries } = queueStore.getState();
@@ -35,15 +36,6 @@ export function useQueueSending() {
     return stopSending;
   }, [httpClient, queryClient, startSending, stopSending]);
 
-  useEffect(
-    () =>
-      connectionStore.subscribe((state, previousState) => {
-        if (state.isOnline && !previousState.isOnline) {
-          flushEntries();
-        }
-      }),
-    [connectionStore, flushEntries],
-  );
-
+  useOnReconnect(flushEntries);
   useOnForeground(flushEntries);
 }
