@@ -6,14 +6,17 @@
  * @typedef {string} LocalDate 'YYYY-MM-DD'. Local dates sort and compare as strings.
  * @typedef {string} LocalTime 'HH:mm'.
  */
-import { millisecondsInDay, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 // Every daylight-saving transition falls on a UTC quarter hour.
 const TRANSITION_RESOLUTION_MS = 15 * millisecondsInMinute;
 
+// getTimezoneOffset is wrong for up to a day either side of a transition.
+const TRANSITION_MARGIN_MS = 3 * millisecondsInDay;
+
 // Each lookup calls Intl, which is slow on Hermes, and a roster week converts thousands of instants.
-const offsetCacheByTimeZone = new Map();
+const cacheByTimeZone = new Map();
 
 /** @param {Instant} instant */
 export function toEpochMs(instant) {
@@ -24,24 +27,38 @@ function floorToMultiple(value, step) {
   return Math.floor(value / step) * step;
 }
 
-// Only the offset token of date-fns-tz is exact. Its time tokens are an hour late during the phone's own
-// daylight-saving gap, and its getTimezoneOffset is wrong near transitions.
-function computeOffsetMs(epochMs, timeZone) {
-  const offsetText = formatInTimeZone(epochMs, timeZone, 'xxx');
-  const [hours, minutes] = offsetText.slice(1).split(':').map(Number);
-  const sign = offsetText.startsWith('-') ? -1 : 1;
-  return sign * (hours * minutesInHour + minutes) * millisecondsInMinute;
+function createWallClockFormat(timeZone) {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: 'numeric',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
 }
 
+// date-fns-tz's toZonedTime and formatInTimeZone are an hour late during the phone's own daylight-saving gap.
+function computeOffsetMs(epochMs, wallClockFormat) {
+  const parts = wallClockFormat.formatToParts(new Date(epochMs));
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, Number(value)]),
+  );
+  // Some Intl implementations report the first hour of a day as 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - epochMs;
+}
+
+/** `epochMs` must be a whole minute. */
 function getCachedOffsetMs(epochMs, timeZone) {
-  if (!offsetCacheByTimeZone.has(timeZone)) {
-    offsetCacheByTimeZone.set(timeZone, new Map());
+  if (!cacheByTimeZone.has(timeZone)) {
+    cacheByTimeZone.set(timeZone, { wallClockFormat: createWallClockFormat(timeZone), offsets: new Map() });
   }
-  const offsetCache = offsetCacheByTimeZone.get(timeZone);
-  if (!offsetCache.has(epochMs)) {
-    offsetCache.set(epochMs, computeOffsetMs(epochMs, timeZone));
+  const { wallClockFormat, offsets } = cacheByTimeZone.get(timeZone);
+  if (!offsets.has(epochMs)) {
+    offsets.set(epochMs, computeOffsetMs(epochMs, wallClockFormat));
   }
-  return offsetCache.get(epochMs);
+  return offsets.get(epochMs);
 }
 
 function getOffsetMs(epochMs, timeZone) {
@@ -85,9 +102,9 @@ export function getLocalTime(instant, timeZone) {
  */
 export function toInstant(localDate, localTime, timeZone) {
   const wallClockMs = Date.parse(`${localDate}T${localTime}:00Z`);
-  // Clocks repeat when the offset decreases, so the previous day's offset gives the first occurrence.
-  const epochMs = [wallClockMs - millisecondsInDay, wallClockMs + millisecondsInDay]
-    .map((adjacentDayMs) => wallClockMs - getOffsetMs(adjacentDayMs, timeZone))
+  // Clocks repeat when the offset decreases, so the earlier offset gives the first occurrence.
+  const epochMs = [wallClockMs - TRANSITION_MARGIN_MS, wallClockMs + TRANSITION_MARGIN_MS]
+    .map((sampleMs) => wallClockMs - getTimezoneOffset(timeZone, sampleMs))
     .find((candidateMs) => candidateMs + getOffsetMs(candidateMs, timeZone) === wallClockMs);
   return epochMs === undefined ? null : new Date(epochMs);
 }

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { getLocalDate, getLocalTime, getMinutesBetween, toInstant } from '../dateTime';
+import { addLocalDays } from '../dateTimeCalendar';
 
 const SYDNEY = 'Australia/Sydney';
 
@@ -52,6 +53,18 @@ describe('toInstant', () => {
   test('returns the first occurrence of a repeated time', () => {
     expect(toInstant('2027-04-04', '02:30', SYDNEY).toISOString()).toBe('2027-04-03T15:30:00.000Z');
   });
+
+  test.each(['2027-04-04', '2027-10-03'])(
+    'inverts getLocalTime for five days either side of %s',
+    (transitionDate) => {
+      const dates = Array.from({ length: 11 }, (_, dayIndex) => addLocalDays(transitionDate, dayIndex - 5));
+      const times = ['00:00', '01:59', '03:00', '09:00', '16:00', '23:59'];
+
+      for (const date of dates) {
+        expect(times.map((time) => getLocalTime(toInstant(date, time, SYDNEY), SYDNEY))).toEqual(times);
+      }
+    },
+  );
 
   test('uses the new offset after a transition', () => {
     expect(toInstant('2027-04-04', '09:00', SYDNEY).toISOString()).toBe('2027-04-03T23:00:00.000Z');
