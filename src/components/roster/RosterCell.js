@@ -1,5 +1,4 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
 import { SHIFT_STATUS_DISPLAY } from '../../constants/labels/shiftStatus';
 import { RADIUS, TYPOGRAPHY } from '../../constants/theme';
@@ -11,33 +10,27 @@ import { Icon } from '../Icon';
 
 const MAX_FONT_SCALE = 1.15;
 
-function CellButton({ label, onPress, style, children }) {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [styles.cell, style, pressed && styles.pressed]}
-    >
-      {children}
-    </Pressable>
-  );
+function createPressableStyle(style) {
+  return ({ pressed }) => [styles.cell, style, pressed && styles.pressed];
 }
 
 /**
- * One person's day. A week change renders about 70 cells, so it uses React Native's Pressable and Text,
- * which are cheaper than the themed ones.
+ * One person's day. A week change renders about 60 cells, so each has as few components as it can,
+ * and uses React Native's Pressable and Text, which are cheaper than the themed ones.
  */
-export function RosterCell({ shifts, canAddShift, now, timeZone, ...buttonProps }) {
-  const { colors, tones } = useTheme();
+export function RosterCell({ label, shifts, canAddShift, now, timeZone, theme: { colors, tones }, onPress }) {
+  const buttonProps = { role: 'button', 'aria-label': label, onPress };
 
   if (shifts.length === 0) {
     return canAddShift ? (
-      <CellButton style={[styles.empty, { borderColor: colors.outlineVariant }]} {...buttonProps}>
+      <Pressable
+        style={createPressableStyle([styles.empty, { borderColor: colors.outlineVariant }])}
+        {...buttonProps}
+      >
         <Icon name="plus" size={16} color={colors.outline} />
-      </CellButton>
+      </Pressable>
     ) : (
-      <View style={[styles.cell, { borderColor: colors.surface }]} />
+      <View style={styles.cell} />
     );
   }
 
@@ -45,18 +38,19 @@ export function RosterCell({ shifts, canAddShift, now, timeZone, ...buttonProps 
   const { icon, tone, outlined } = SHIFT_STATUS_DISPLAY[getDisplayStatus(shift, now)];
   const { text: color, fill } = tones[tone];
   return (
-    <CellButton style={{ backgroundColor: fill, borderColor: outlined ? color : fill }} {...buttonProps}>
-      <View style={styles.icons}>
-        <Icon name={icon} size={14} color={color} />
-        {shift.screeningExpired && <Icon name="shield-alert" size={14} tone="danger" />}
-      </View>
+    <Pressable
+      style={createPressableStyle([{ backgroundColor: fill }, outlined && { borderColor: color }])}
+      {...buttonProps}
+    >
+      <Icon name={icon} size={14} color={color} />
       <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.start, { color }]}>
         {getLocalTime(shift.start, timeZone)}
       </Text>
       <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.end, { color }]}>
         {shifts.length > 1 ? `+${shifts.length - 1}` : getLocalTime(shift.end, timeZone)}
       </Text>
-    </CellButton>
+      {shift.screeningExpired && <Icon name="shield-alert" size={14} tone="danger" style={styles.mark} />}
+    </Pressable>
   );
 }
 
@@ -67,11 +61,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: CELL_HEIGHT,
     borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: RADIUS.input,
   },
   empty: { borderStyle: 'dashed' },
   pressed: { opacity: 0.5 },
-  icons: { flexDirection: 'row' },
+  mark: { position: 'absolute', top: 0, right: 0 },
   start: { ...TYPOGRAPHY.captionStrong, fontVariant: ['tabular-nums'] },
   end: { ...TYPOGRAPHY.caption, fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import { Card } from '..';
 import { useRosterLayout } from '../../hooks/useRosterLayout';
@@ -10,6 +11,7 @@ import { RosterRowHeader } from './RosterRowHeader';
 
 /** One person's strip of seven cells. */
 export const RosterWeekRow = memo(function RosterWeekRow({ row, days, view, now, onPressCell }) {
+  const theme = useTheme();
   const timeZone = useTimeZone();
   const { stripStyle } = useRosterLayout();
 
@@ -32,6 +34,7 @@ export const RosterWeekRow = memo(function RosterWeekRow({ row, days, view, now,
             canAddShift={row.isActive}
             now={now}
             timeZone={timeZone}
+            theme={theme}
             onPress={() => onPressCell(row, dayIndex)}
           />
         ))}

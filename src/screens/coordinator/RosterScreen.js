@@ -12,6 +12,7 @@ import { RosterSkeleton } from '../../components/roster/RosterSkeleton';
 import { RosterWeekRow } from '../../components/roster/RosterWeekRow';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useRosterDate } from '../../hooks/useRosterDate';
 import { useRosterLayout } from '../../hooks/useRosterLayout';
 import { useRosterWeek } from '../../hooks/useRosterWeek';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -19,16 +20,18 @@ import { CoordinatorHeader } from '../../navigation/CoordinatorHeader';
 import { getLocalDate } from '../../utils/dateTime';
 import { getIsoWeekday, getWeekStart } from '../../utils/dateTimeCalendar';
 
+// About one row. A week change renders the off-screen rows again too.
+const DRAW_DISTANCE = 110;
 const VIEW_OPTIONS = [
   { value: 'worker', label: 'By worker' },
   { value: 'participant', label: 'By participant' },
 ];
 
-/** Shows the week of the route's `date`, which the shift editor sets to bring a saved shift into view. */
+/** The shift editor passes the route's `date` to bring a saved shift into view. */
 export function RosterScreen({ navigation, route }) {
   const now = useCurrentTime(millisecondsInMinute);
   const today = getLocalDate(now, useTimeZone());
-  const date = route.params?.date ?? today;
+  const [date, setDate] = useRosterDate(route.params, today);
   const isDayList = useIsLargeText();
   const { screenMargin } = useRosterLayout();
   const [view, setView] = useState('worker');
@@ -93,12 +96,7 @@ export function RosterScreen({ navigation, route }) {
     <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
   );
   const navigator = (
-    <RosterNavigator
-      unit={isDayList ? 'day' : 'week'}
-      date={date}
-      today={today}
-      onChange={(nextDate) => navigation.setParams({ date: nextDate })}
-    />
+    <RosterNavigator unit={isDayList ? 'day' : 'week'} date={date} today={today} onChange={setDate} />
   );
   const filters = (
     <RosterFilters
@@ -134,6 +132,7 @@ export function RosterScreen({ navigation, route }) {
         items={weekShifts.length > 0 ? rows : []}
         keyExtractor={(row) => String(row.personId)}
         renderItem={renderRow}
+        drawDistance={DRAW_DISTANCE}
         header={isDayList && controls}
         skeleton={<RosterSkeleton />}
         empty={
