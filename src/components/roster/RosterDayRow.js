@@ -6,9 +6,15 @@ import { RosterShiftRow } from './RosterShiftRow';
 export function RosterDayRow({ row, dayIndex, view, now, onOpenShift, onAddShift }) {
   return (
     <Card padded={false}>
-      <RosterRowHeader row={row} />
+      <RosterRowHeader row={row} totalSuffix=" this week" />
       {row.shiftsByDay[dayIndex].map((shift) => (
-        <RosterShiftRow key={shift.id} shift={shift} view={view} now={now} onPress={() => onOpenShift(shift)} />
+        <RosterShiftRow
+          key={shift.id}
+          shift={shift}
+          view={view}
+          now={now}
+          onPress={() => onOpenShift(shift)}
+        />
       ))}
       {row.isActive && (
         <Button

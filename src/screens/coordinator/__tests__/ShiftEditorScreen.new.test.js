@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { buildParticipant } from '../../../../jest/builders/participants';
 import { buildShift } from '../../../../jest/builders/shifts';
@@ -58,6 +59,37 @@ describe('fields', () => {
     await selectOption('Participant', /Grace Okafor/);
 
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('Ashfield Aquatic Centre');
+  });
+});
+
+describe('a picker sheet', () => {
+  test('is filtered by its search', async () => {
+    await renderNewShift();
+    await pressButton(/^Participant, /);
+
+    await enterText('Search', 'okaf');
+
+    expect(screen.getByRole('radio')).toHaveAccessibleName(/Grace Okafor/);
+  });
+
+  test('closes on Android’s back button, leaving the form open', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderNewShift();
+    await pressButton(/^Participant, /);
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await flushUpdates(handleBackPress);
+
+    expect(screen.getByRole('heading', { name: 'New shift' })).toBeOnTheScreen();
+  });
+
+  test('does not cover a screen that opens above its own', async () => {
+    const app = await renderNewShift();
+    await pressButton(/^Participant, /);
+
+    await app.navigate('Settings');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 });
 
@@ -121,6 +153,18 @@ describe('saving', () => {
     await pressButton('Save shift');
 
     expect(screen.getByLabelText(/^Mia Rossi, Wednesday 17 March: 09:00 to 13:00/)).toBeOnTheScreen();
+  });
+
+  test('the roster leaves a picked week for the saved shift’s week', async () => {
+    await renderCoordinatorApp({ participants: [OLIVER] });
+    await pressButton('Next week');
+    await pressButton('Create shift');
+    await selectOption('Participant', /Oliver Tran/);
+    await pickDate('Date', '2027-03-24');
+
+    await pressButton('Save shift');
+
+    expect(screen.getByText('22 – 28 March')).toBeOnTheScreen();
   });
 
   test('two quick presses send one request', async () => {
@@ -201,6 +245,18 @@ describe('repeating', () => {
     await pressButton('Save shift');
 
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
+  });
+
+  test('a refused end date is explained at its field', async () => {
+    const { server } = await renderNewShift();
+    const details = { fields: { untilDate: 'no chosen weekday falls before untilDate=2027-05-30' } };
+    server.refuse('POST /shift-series', { status: 422, code: 'invalid_until_date', details });
+    await pressRadio('Weekly');
+
+    await pressButton('Save shift');
+
+    const [fieldError] = screen.getAllByRole('alert');
+    expect(fieldError).toHaveTextContent(/^Choose an Until date/);
   });
 
   test('a single weekday follows the date', async () => {
