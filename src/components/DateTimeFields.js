@@ -49,7 +49,7 @@ function DialogInput({ mode, value, initialValue, minimumDate, maximumDate, onCh
  * @param {(value: string | null) => void} props.onChange
  * @param {string} [props.minimumDate]
  * @param {string} [props.maximumDate]
- * @param {boolean} [props.compact] Abbreviates the date, for a half-width field.
+ * @param {boolean} [props.compact] Abbreviates the date and omits the icon, for a half-width field.
  * @param {boolean} [props.clearable] Adds a button that sets the value to null.
  */
 export function DateInput({ compact, clearable, ...inputProps }) {
@@ -66,7 +66,7 @@ export function DateInput({ compact, clearable, ...inputProps }) {
   return (
     <DialogInput
       mode="date"
-      icon="calendar"
+      icon={compact ? undefined : 'calendar'}
       text={value && formatDate(value, isCurrentYear ? currentYearStyle : otherYearStyle)}
       initialValue={minimumDate > today ? minimumDate : today}
       accessory={clearable && value ? clearButton : null}

@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal, useTheme } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { FadeIn } from './FadeIn';
 
 const OverlayContext = createContext(null);
@@ -39,6 +40,7 @@ function OverlayLayer({ label, onDismiss, style, children }) {
   const { openIds, setOpenIds } = useContext(OverlayContext);
   const id = useId();
   const isCovered = openIds.slice(0, -1).includes(id);
+  useAnnouncement(label);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACING } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { FadeIn } from './FadeIn';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -67,22 +68,24 @@ export function Screen({
       <View style={[styles.fill, insetStyle]}>
         {header}
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-        {scrollable ? (
-          <ScrollView
-            ref={scrollViewRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-            style={styles.fill}
-            contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <BottomPaddingContext.Provider value={paddingBottom}>
-            <View style={[styles.fill, contentStyle]}>{children}</View>
-          </BottomPaddingContext.Provider>
-        )}
+        <FadeIn style={styles.fill}>
+          {scrollable ? (
+            <ScrollView
+              ref={scrollViewRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+              style={styles.fill}
+              contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <BottomPaddingContext.Provider value={paddingBottom}>
+              <View style={[styles.fill, contentStyle]}>{children}</View>
+            </BottomPaddingContext.Provider>
+          )}
+        </FadeIn>
         {fab}
       </View>
       {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}

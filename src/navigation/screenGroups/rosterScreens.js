@@ -10,6 +10,6 @@ export const rosterScreens = [
     roles: ['coordinator'],
     getComponent: () => require('../../screens/coordinator/ShiftEditorScreen').ShiftEditorScreen,
     // An alert for another shift then opens above an edited form instead of replacing it.
-    getId: ({ params }) => params?.shiftId ?? 'new',
+    getId: ({ params }) => (params?.shiftId && !params.isDuplicate ? params.shiftId : 'new'),
   },
 ];

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { hasQueryData, LoadError, Screen, SkeletonCards } from '../../components';
 import { NewShiftForm } from '../../components/shiftEditor/NewShiftForm';
 import { SavedShiftForm } from '../../components/shiftEditor/SavedShiftForm';
@@ -15,6 +17,7 @@ import { buildDuplicateShiftValues, buildNewShiftValues } from '../../utils/shif
  * to the shift's date.
  */
 export function ShiftEditorScreen({ navigation, route }) {
+  const isFocused = useIsFocused();
   const timeZone = useTimeZone();
   const today = getLocalDate(useServices().clock.getCurrentTime(), timeZone);
   const { shiftId, isDuplicate, isFromRoster, date = today, workerId, participantId } = route.params ?? {};
@@ -23,7 +26,9 @@ export function ShiftEditorScreen({ navigation, route }) {
   const participantsQuery = useParticipants();
 
   const queries = shiftId ? [shiftQuery, usersQuery, participantsQuery] : [usersQuery, participantsQuery];
-  const unloadedQuery = queries.find((query) => !hasQueryData(query));
+  // A deleted shift answers 404 during the closing transition, which must not flash an error.
+  const isLoaded = (query) => (isFocused ? hasQueryData(query) : query.data !== undefined);
+  const unloadedQuery = queries.find((query) => !isLoaded(query));
   if (unloadedQuery) {
     return (
       <Screen title="Shift">
