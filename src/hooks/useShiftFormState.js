@@ -6,9 +6,9 @@ import { useTimeZone } from './useTimeZone';
 
 /**
  * Follows the shift editor's `form`, and returns its instants and whether its worker can take them.
- * A new shift passes `shiftId` instead of `savedShift`, so that it never conflicts with itself once stored.
+ * `mayBeStored` stops the check for a new shift that was sent, which would conflict with itself.
  */
-export function useShiftFormState(form, { savedShift, shiftId = savedShift.id }) {
+export function useShiftFormState(form, { savedShift, mayBeStored = false }) {
   const timeZone = useTimeZone();
   const [workerId, date, startTime, endTime, intervalWeeks] = useWatch({
     control: form.control,
@@ -20,8 +20,13 @@ export function useShiftFormState(form, { savedShift, shiftId = savedShift.id })
   // The server checks only a changed assignment, and a series leaves unavailable occurrences unfilled.
   const isAssignmentChanged =
     workerId !== savedShift?.workerId || start !== savedShift.start || end !== savedShift.end;
-  const needsCheck = isAssignmentChanged && intervalWeeks === 0 && !times.errorMessage;
-  const eligibility = useEligibility({ workerId: needsCheck ? workerId : null, start, end, shiftId });
+  const needsCheck = isAssignmentChanged && intervalWeeks === 0 && !times.errorMessage && !mayBeStored;
+  const eligibility = useEligibility({
+    workerId: needsCheck ? workerId : null,
+    start,
+    end,
+    shiftId: savedShift?.id,
+  });
 
   return { times, eligibility, isSaveBlocked: Boolean(times.errorMessage) || eligibility.isBlocked };
 }

@@ -35,11 +35,11 @@ function useShiftMutation(sendChange) {
 
 /** Creates one shift from `fields`, or a series when `recurrence` is given. */
 export function useCreateShift() {
-  return useShiftMutation(async (httpClient, { fields, recurrence }) => {
+  return useShiftMutation(async (httpClient, { id, fields, recurrence }) => {
     if (recurrence) {
-      return { seriesResult: await createShiftSeries(httpClient, { ...fields, ...recurrence }) };
+      return { seriesResult: await createShiftSeries(httpClient, { id, ...fields, ...recurrence }) };
     }
-    return { shift: await createShift(httpClient, fields) };
+    return { shift: await createShift(httpClient, { id, ...fields }) };
   });
 }
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormScreen, useSnackbar } from '..';
@@ -19,15 +18,18 @@ import { ShiftTimesSection } from './ShiftTimesSection';
 export function NewShiftForm({ initialValues, users, participants, onSaved }) {
   const { createId } = useServices();
   const showSnackbar = useSnackbar();
-  // The id outlives a failed request, so Retry after a lost response creates no duplicate.
-  const [id] = useState(() => createId());
   const form = useForm({ defaultValues: initialValues, resolver: shiftFormResolver });
-  const { times, eligibility, isSaveBlocked } = useShiftFormState(form, { shiftId: id });
   const creation = useCreateShift();
+  const mayBeStored = creation.isError ? creation.error.isRetryable : !creation.isIdle;
+  const { times, eligibility, isSaveBlocked } = useShiftFormState(form, { mayBeStored });
 
   function saveShift(values) {
+    const request = { fields: buildShiftFields(values, times), recurrence: getRecurrence(values) };
+    // The server ignores a repeated id. That suits a retry after a lost response, but would drop an edit.
+    const { id: previousId, ...previousRequest } = creation.variables ?? {};
+    const id = JSON.stringify(request) === JSON.stringify(previousRequest) ? previousId : createId();
     creation.mutate(
-      { fields: { id, ...buildShiftFields(values, times) }, recurrence: getRecurrence(values) },
+      { id, ...request },
       { onSuccess: (result) => showSnackbar(formatShiftResult(result, 'created')) },
     );
   }

@@ -26,6 +26,10 @@ function renderNewShift({ date = '2027-03-08', ...options } = {}) {
   });
 }
 
+function listCreateRequests(server) {
+  return server.requests.filter(({ method, path }) => method === 'POST' && path === '/shifts');
+}
+
 describe('fields', () => {
   test('an empty roster cell presets its worker and date', async () => {
     await renderCoordinatorApp({ participants: [OLIVER], shifts: [buildShift()] });
@@ -184,11 +188,20 @@ describe('saving', () => {
 
     await pressButton('Retry');
 
-    const [first, second] = server.requests.filter(
-      ({ method, path }) => method === 'POST' && path === '/shifts',
-    );
+    const [first, second] = listCreateRequests(server);
     expect(first.body.id).toEqual(expect.any(String));
     expect(second.body).toEqual(first.body);
+  });
+
+  test('an edit after a lost response is sent with a new id', async () => {
+    const { server } = await renderNewShift();
+    server.loseNextResponse();
+    await pressButton('Save shift');
+    await enterText('Notes', 'Bring swimmers');
+
+    await pressButton('Save shift');
+
+    expect(new Set(listCreateRequests(server).map(({ body }) => body.id)).size).toBe(2);
   });
 
   test('offline, saving is disabled with the reason', async () => {
