@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: SIZE.button / 2,
   },
-  filled: { minHeight: SIZE.button, paddingHorizontal: SPACING.lg },
+  // The extra padding equals the outlined border, so that both variants have one height.
+  filled: { minHeight: SIZE.button, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs + 1 },
   outlined: { minHeight: SIZE.button, paddingHorizontal: SPACING.lg, borderWidth: 1 },
   text: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },

@@ -15,7 +15,6 @@ import { BackButton } from './ScreenHeader';
  * @param {string} props.title
  * @param {React.ReactNode} [props.headerRight]
  * @param {React.ReactNode} [props.toolbar]
- * @param {React.Ref} [props.scrollViewRef]
  * @param {boolean} [props.isSaved] Lifts the confirmation, then leaves the screen. Navigating from a
  *   mutation's onSuccess instead would meet the confirmation.
  * @param {() => void} [props.onSaved] Replaces going back once `isSaved` is true.
@@ -27,7 +26,6 @@ export function FormScreen({
   title,
   headerRight,
   toolbar,
-  scrollViewRef,
   isSaved = false,
   onSaved,
   hasUnsavedChanges,
@@ -61,7 +59,6 @@ export function FormScreen({
       headerLeft={<BackButton icon="close" label="Close" />}
       headerRight={headerRight}
       toolbar={toolbar}
-      scrollViewRef={scrollViewRef}
       footer={<FormActions {...actionProps} isSaving={actionProps.isSaving || isSaved} />}
     >
       {children}

@@ -5,6 +5,7 @@ import { Portal, useTheme } from 'react-native-paper';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { FadeIn } from './FadeIn';
+import { useHideSnackbar } from './Snackbar';
 
 const OverlayContext = createContext(null);
 
@@ -38,15 +39,17 @@ export function Overlay(props) {
 function OverlayLayer({ label, onDismiss, style, children }) {
   const { colors } = useTheme();
   const { openIds, setOpenIds } = useContext(OverlayContext);
+  const hideSnackbar = useHideSnackbar();
   const id = useId();
   const isCovered = openIds.slice(0, -1).includes(id);
   useAnnouncement(label);
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideSnackbar();
     setOpenIds((ids) => [...ids, id]);
     return () => setOpenIds((ids) => ids.filter((openId) => openId !== id));
-  }, [id, setOpenIds]);
+  }, [hideSnackbar, id, setOpenIds]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

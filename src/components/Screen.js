@@ -29,7 +29,6 @@ export function useScreenBottomPadding() {
  * @param {React.ReactNode} [props.fab]
  * @param {() => Promise} [props.onRefresh] Enables pull to refresh.
  * @param {boolean} [props.scrollable] False leaves scrolling and padding to the child, such as a QueryList.
- * @param {React.Ref} [props.scrollViewRef]
  * @param {object} [props.contentStyle]
  */
 export function Screen({
@@ -42,7 +41,6 @@ export function Screen({
   fab,
   onRefresh,
   scrollable = true,
-  scrollViewRef,
   contentStyle,
   children,
 }) {
@@ -71,7 +69,6 @@ export function Screen({
         <FadeIn style={styles.fill}>
           {scrollable ? (
             <ScrollView
-              ref={scrollViewRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

@@ -10,6 +10,7 @@ const DURATION_WITH_ACTION_MS = 10000;
 const BOTTOM_OFFSET = 72;
 
 const ShowSnackbarContext = createContext(null);
+const HideSnackbarContext = createContext(null);
 const SnackbarVisibilityContext = createContext(false);
 
 /** Shows one snackbar at a time above `children`. */
@@ -21,6 +22,8 @@ export function SnackbarProvider({ children }) {
     setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
   }, []);
 
+  const hideSnackbar = useCallback(() => setSnackbar(null), []);
+
   // Paper dismisses after an action's onPress, which may have shown the next snackbar already.
   function dismissSnackbar() {
     setSnackbar((current) => (current === snackbar ? null : current));
@@ -28,9 +31,11 @@ export function SnackbarProvider({ children }) {
 
   return (
     <ShowSnackbarContext.Provider value={showSnackbar}>
-      <SnackbarVisibilityContext.Provider value={snackbar !== null}>
-        {children}
-      </SnackbarVisibilityContext.Provider>
+      <HideSnackbarContext.Provider value={hideSnackbar}>
+        <SnackbarVisibilityContext.Provider value={snackbar !== null}>
+          {children}
+        </SnackbarVisibilityContext.Provider>
+      </HideSnackbarContext.Provider>
       {snackbar && (
         <Snackbar
           key={snackbar.key}
@@ -53,6 +58,10 @@ export function SnackbarProvider({ children }) {
 /** @returns {(message: string, action?: { label: string, onPress: () => void }) => void} showSnackbar */
 export function useSnackbar() {
   return useContext(ShowSnackbarContext);
+}
+
+export function useHideSnackbar() {
+  return useContext(HideSnackbarContext);
 }
 
 export function useIsSnackbarVisible() {

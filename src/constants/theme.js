@@ -37,7 +37,6 @@ export const TYPOGRAPHY = {
 };
 
 const GRADIENTS = {
-  brand: ['#1976D2', '#0D47A1'],
   clockIn: ['#1976D2', '#0D47A1'],
   clockOut: ['#D03F0F', '#9A2A08'],
 };

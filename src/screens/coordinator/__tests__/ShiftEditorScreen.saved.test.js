@@ -196,6 +196,16 @@ describe('a repeating shift', () => {
     expect(screen.getByText('2 shifts cancelled')).toBeOnTheScreen();
   });
 
+  test('opening a sheet hides the snackbar that would cover it', async () => {
+    await renderSeriesShift();
+    await pressButton('Extend');
+    await pressButton('Add shifts');
+
+    await pressButton('Cancel shift');
+
+    expect(screen.queryByText('12 shifts added', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('Extend suggests 12 more weeks', async () => {
     await renderSeriesShift();
     await pressButton('Extend');
