@@ -20,4 +20,4 @@ export const SERIES_SCOPE_LABELS = { single: 'This shift', following: 'This and 
 
 export const KEPT_SHIFTS_HINT = 'Shifts that have started, or were changed on their own, stay as they are.';
 
-export const SAVE_BLOCKED_HINT = 'Fix the problem under When to save.';
+export const SAVE_BLOCKED_HINT = 'Fix the problem above to save.';
