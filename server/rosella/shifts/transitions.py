@@ -45,6 +45,9 @@ TRANSITIONS = {
     (ShiftStatus.MISSED, ShiftEvent.CLOCK_IN): ShiftStatus.IN_PROGRESS,
     (ShiftStatus.MISSED, ShiftEvent.CORRECT): ShiftStatus.COMPLETED,
     (ShiftStatus.COMPLETED, ShiftEvent.CORRECT): ShiftStatus.COMPLETED,
+    # A worker whose clock-in was accepted in a review can be assigned to the shift afterwards.
+    (ShiftStatus.SCHEDULED, ShiftEvent.CLOCK_OUT): ShiftStatus.COMPLETED,
+    (ShiftStatus.MISSED, ShiftEvent.CLOCK_OUT): ShiftStatus.COMPLETED,
 }
 
 

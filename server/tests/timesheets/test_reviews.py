@@ -172,3 +172,16 @@ def test_accepted_clock_out_replaces_an_approved_correction(coordinator_client, 
     detail = post_review(coordinator_client, "accept", shift, worker, [event_id]).json
 
     assert (detail["clockedMinutes"], detail["approved"]) == (260, False)
+
+
+def test_worker_who_is_rostered_again_after_an_accepted_clock_in_can_clock_out(
+    coordinator_client, worker, shift
+):
+    coordinator_client.patch(f"/shifts/{shift.id}", json={"version": 1, "workerId": None})
+    event_id = send_clock_event(shift, "in", "09:00", worker=worker, synced_at="09:30")
+    post_review(coordinator_client, "accept", shift, worker, [event_id])
+    coordinator_client.patch(f"/shifts/{shift.id}", json={"version": 2, "workerId": worker.id})
+
+    send_clock_event(shift, "out", "13:00")
+
+    assert list_values(coordinator_client, "clockedMinutes") == [240]
