@@ -24,5 +24,6 @@ module.exports = defineConfig({
     { name: 'tests', testDir: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', ...catalogue },
     { name: 'accessibility', ...catalogue },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: 'screens.js', timeout: 1_800_000 },
   ],
 });

@@ -10,10 +10,17 @@ async function readJson(fileName) {
   return JSON.parse(await readFile(path.join(EXPORT_DIRECTORY, fileName), 'utf8'));
 }
 
+async function sumMegabytes(fileNames) {
+  const fileStats = await Promise.all(
+    [...new Set(fileNames)].map((fileName) => stat(path.join(EXPORT_DIRECTORY, fileName))),
+  );
+  return fileStats.reduce((byteCount, { size }) => byteCount + size, 0) / 1e6;
+}
+
 const { fileMetadata } = await readJson('metadata.json');
 
 for (const platform of ['android', 'ios']) {
-  const { bundle } = fileMetadata[platform];
+  const { bundle, assets } = fileMetadata[platform];
   const { sources } = await readJson(`${bundle}.map`);
   if (!sources.includes(APP_SOURCE)) {
     throw new Error(
@@ -24,6 +31,6 @@ for (const platform of ['android', 'ios']) {
   if (developmentSources.length > 0) {
     throw new Error(`The bundle of platform=${platform} holds ${developmentSources.join(', ')}`);
   }
-  const { size } = await stat(path.join(EXPORT_DIRECTORY, bundle));
-  console.log(`${platform}: ${sources.length} modules, ${(size / 1e6).toFixed(2)} MB, no development code`);
+  const megabytes = await sumMegabytes([bundle, ...assets.map((asset) => asset.path)]);
+  console.log(`${platform}: ${megabytes.toFixed(2)} MB of bytecode and assets, with no development code`);
 }

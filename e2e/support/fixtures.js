@@ -89,7 +89,7 @@ export async function openTab(page, label) {
   await page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name: label }).click();
 }
 
-function buildStoredSession({ token, user, organisation }, tokenReceivedAt) {
+export function buildStoredSession({ token, user, organisation }, tokenReceivedAt) {
   return [
     { name: 'secure:sessionToken', value: token },
     { name: 'account', value: JSON.stringify({ user, organisation, tokenReceivedAt }) },

@@ -27,11 +27,12 @@ export async function startPreviewServer() {
   return { url: `http://${HOST}:${server.address().port}`, stop: () => server.close() };
 }
 
-/** Starts the real dev server on a free port, with an empty data directory of its own. */
-export async function startDevServer(extraArguments) {
+/** Starts the real dev server on a free port, with a data directory that `prepareData(directory)` can fill. */
+export async function startDevServer(extraArguments, prepareData) {
   const port = await findFreePort();
   const url = `http://${HOST}:${port}`;
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'rosella-e2e-'));
+  prepareData?.(dataDirectory);
   const serverProcess = spawn(
     '.venv/bin/python',
     [
