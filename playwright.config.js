@@ -2,8 +2,10 @@ const { execSync } = require('node:child_process');
 
 const { defineConfig } = require('@playwright/test');
 
+// The headless shell opens a page with about a third of the full browser's CPU time.
 const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium-headless-shell || command -v chromium', { encoding: 'utf8' }).trim();
 const catalogue = { testDir: 'e2e/screenshots', testMatch: '*.js', use: { isSeeded: true } };
 
 module.exports = defineConfig({

@@ -4,6 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { writeContactSheet } from './contactSheet';
 import { expect, test as appTest } from './fixtures';
+import { allowFontScaleChanges, enlargeText, withLongNames } from './layoutStress';
 import { createOrganisation } from './organisation';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -30,6 +31,15 @@ const test = appTest.extend({
     },
     { scope: 'worker' },
   ],
+
+  demoNames: [
+    async ({ getDemoAccount }, provide) => {
+      const { api } = await getDemoAccount('coordinator');
+      const lists = await Promise.all([api.get('/users'), api.get('/participants')]);
+      await provide(lists.flatMap(({ items }) => items.map(({ name }) => name)));
+    },
+    { scope: 'worker' },
+  ],
 });
 
 /**
@@ -48,26 +58,20 @@ const test = appTest.extend({
 
 /**
  * Declares the screen states of the calling file's feature. The `screenshots` project captures each in
- * both colour schemes and viewports, and the `accessibility` project runs axe on each in both schemes.
- * `npm test` runs axe on the first entry only, which should be the feature's main screen.
+ * both colour schemes and viewports, with long names and with large text. The `accessibility` project runs
+ * axe on each in both schemes. `npm test` runs axe on the first entry only: the feature's main screen.
  *
  * @param {CatalogueEntry[]} entries
  */
 export function defineScreenshots(entries) {
   for (const [index, entry] of entries.entries()) {
     const tag = index === 0 ? [] : '@secondary';
-    test(entry.name, { tag }, async ({ server, clock, openApp, getDemoAccount }, testInfo) => {
+    test(entry.name, { tag }, async ({ server, clock, openApp, getDemoAccount, demoNames }, testInfo) => {
       const page = await openEntry(entry, { server, clock, openApp, getDemoAccount });
-      for (const colorScheme of COLOUR_SCHEMES) {
-        await page.emulateMedia({ colorScheme });
-        if (testInfo.project.name === 'screenshots') {
-          await captureViewports(
-            page,
-            path.join(getFeatureDirectory(testInfo), `${entry.name}.${colorScheme}`),
-          );
-        } else {
-          expect.soft(await listViolations(page), `colorScheme=${colorScheme}`).toEqual([]);
-        }
+      if (testInfo.project.name === 'screenshots') {
+        await captureVariants(page, path.join(getFeatureDirectory(testInfo), entry.name), demoNames);
+      } else {
+        await expectNoViolations(page);
       }
     });
   }
@@ -75,7 +79,10 @@ export function defineScreenshots(entries) {
   test.afterAll(async ({ browser }, testInfo) => {
     if (testInfo.project.name === 'screenshots') {
       const directory = getFeatureDirectory(testInfo);
-      const variants = VIEWPORTS.flatMap(({ width }) => COLOUR_SCHEMES.map((scheme) => `${scheme}-${width}`));
+      const themeVariants = VIEWPORTS.flatMap(({ width }) =>
+        COLOUR_SCHEMES.map((scheme) => `${scheme}-${width}`),
+      );
+      const variants = [...themeVariants, 'long-names', 'large-text'];
       await writeContactSheet(browser, { directory, names: entries.map(({ name }) => name), variants });
     }
   });
@@ -107,6 +114,7 @@ function getAccount(user, { organisation, getDemoAccount }) {
 }
 
 async function interceptRequests(context, { loading, failing }, apiUrl) {
+  await allowFontScaleChanges(context);
   if (loading) {
     await context.route(
       ({ href }) => href.startsWith(apiUrl + loading),
@@ -122,11 +130,31 @@ async function interceptRequests(context, { loading, failing }, apiUrl) {
   }
 }
 
-async function captureViewports(page, pathPrefix) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
+async function captureVariants(page, pathPrefix, demoNames) {
+  async function captureVariant(variant) {
     await waitUntilStable(page);
-    await page.screenshot({ path: `${pathPrefix}-${viewport.width}.png` });
+    await page.screenshot({ path: `${pathPrefix}.${variant}.png` });
+  }
+
+  for (const colorScheme of COLOUR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      await captureVariant(`${colorScheme}-${viewport.width}`);
+    }
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize(VIEWPORTS[0]);
+  await waitUntilStable(page);
+  await withLongNames(page, demoNames, () => captureVariant('long-names'));
+  await enlargeText(page);
+  await captureVariant('large-text');
+}
+
+async function expectNoViolations(page) {
+  for (const colorScheme of COLOUR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    expect.soft(await listViolations(page), `colorScheme=${colorScheme}`).toEqual([]);
   }
 }
 

@@ -2,10 +2,10 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-const ENTRIES_PER_PAGE = 4;
+const ENTRIES_PER_PAGE = 2;
 const STYLE = `
   body { margin: 0; font: 600 22px sans-serif; }
-  section { display: grid; grid-template-columns: auto auto; gap: 16px 40px; width: max-content; padding: 16px; background: #ccd3de; }
+  section { display: grid; gap: 16px; width: max-content; padding: 16px; background: #ccd3de; }
   figure { margin: 0; }
   img { margin: 6px 10px 0 0; vertical-align: top; }
 `;
