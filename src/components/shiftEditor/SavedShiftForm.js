@@ -20,6 +20,21 @@ import { ShiftDetailSections } from './ShiftDetailSections';
 import { ShiftPeopleSection } from './ShiftPeopleSection';
 import { ShiftTimesSection } from './ShiftTimesSection';
 
+function ChangedShiftNotice({ shift, onLoad }) {
+  const isEditable = isShiftEditable(shift);
+
+  return (
+    <Notice
+      announce
+      tone="warning"
+      icon="sync-alert"
+      title="This shift has just changed"
+      message={isEditable ? 'Your edits will be kept.' : 'It can no longer be edited.'}
+      action={{ label: isEditable ? 'Load latest' : 'View shift', onPress: onLoad }}
+    />
+  );
+}
+
 /** Edits the shift of `shiftQuery`, or shows it read-only once it cannot change. `onSaved` receives its local date. */
 export function SavedShiftForm({ shiftQuery, users, participants, onDuplicate, onSaved }) {
   const shift = shiftQuery.data;
@@ -61,21 +76,6 @@ export function SavedShiftForm({ shiftQuery, users, participants, onDuplicate, o
     loadLatestShift();
   }
 
-  const changedElsewhereNotice = (
-    <Notice
-      announce
-      tone="warning"
-      icon="sync-alert"
-      title="This shift changed while you were editing"
-      message={
-        isShiftEditable(shift)
-          ? 'Load the latest version to save. Your edits are kept.'
-          : 'It can no longer be edited.'
-      }
-      action={{ label: 'Load latest', onPress: loadChanges }}
-    />
-  );
-
   return (
     <FormScreen
       title="Edit shift"
@@ -84,11 +84,11 @@ export function SavedShiftForm({ shiftQuery, users, participants, onDuplicate, o
           <DeleteShiftButton shift={shift} onDeleted={() => setIsRemoved(true)} />
         )
       }
-      toolbar={isChangedElsewhere && changedElsewhereNotice}
+      toolbar={isChangedElsewhere && <ChangedShiftNotice shift={shift} onLoad={loadChanges} />}
       form={form}
       submitLabel="Save shift"
       submitDisabled={isSaveBlocked || isChangedElsewhere}
-      disabledReason={isSaveBlocked && SAVE_BLOCKED_HINT}
+      disabledReason={isChangedElsewhere ? 'Not saved. See the message above.' : SAVE_BLOCKED_HINT}
       onSubmit={submitValues}
       isSaving={update.isPending}
       error={isChangedElsewhere ? null : update.error}

@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildCandidate } from '../../../../jest/builders/cover';
 import { buildParticipant } from '../../../../jest/builders/participants';
 import { buildShift } from '../../../../jest/builders/shifts';
-import { toInstant } from '../../../../jest/fixtures';
+import { buildTimesheetEntry } from '../../../../jest/builders/timesheets';
+import { toInstant, WORKER } from '../../../../jest/fixtures';
 import { enterText, pickDate, pickTime, pressRadio, selectOption } from '../../../../jest/formActions';
 import { pressButton, renderCoordinatorApp } from '../../../../jest/renderApp';
 
-function renderSavedShift(shift, shifts = [shift]) {
+function renderSavedShift(shift, options) {
   const route = { name: 'ShiftEditor', params: { shiftId: shift.id } };
-  return renderCoordinatorApp({ participants: [buildParticipant()], shifts, route });
+  return renderCoordinatorApp({ participants: [buildParticipant()], shifts: [shift], route, ...options });
 }
 
 /** Opens the second of three weekly shifts. */
@@ -17,7 +19,7 @@ function renderSeriesShift() {
   const shifts = ['08', '15', '22'].map((day) =>
     buildShift({ start: `2027-03-${day} 09:00`, seriesId: series.id, series }),
   );
-  return renderSavedShift(shifts[1], shifts);
+  return renderSavedShift(shifts[1], { shifts });
 }
 
 function getLastPatchBody(server) {
@@ -71,6 +73,13 @@ describe('a change by someone else', () => {
     await app.setTime('2027-03-08 08:05');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Gate code 1234');
+  });
+
+  test('a refused save keeps the edit and says so beside Save', async () => {
+    await renderStaleEdit({ end: toInstant('2027-03-08 14:00') });
+
+    expect(screen.getByText('Not saved. See the message above.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Bring swimmers');
   });
 
   test('saving after Load latest sends the edit without undoing the change', async () => {
@@ -144,6 +153,35 @@ describe('actions', () => {
       start: '2027-03-08T22:00:00.000Z',
       notes: 'Bring swimmers',
     });
+  });
+
+  test('Can’t attend opens the shift on the cover board with the reason', async () => {
+    await renderSavedShift(buildShift());
+    await pressButton('Can’t attend');
+    await pressRadio('Illness');
+
+    await pressButton('Mark as needing cover');
+
+    expect(screen.getByText('Mia Rossi can’t attend · illness')).toBeOnTheScreen();
+  });
+
+  test('Find cover opens an unfilled shift ready to offer', async () => {
+    await renderSavedShift(buildShift({ workerId: null }), { candidates: [buildCandidate(WORKER)] });
+
+    await pressButton('Find cover');
+
+    expect(screen.getByRole('button', { name: 'Offer to available (1)' })).toBeEnabled();
+  });
+
+  test('View timesheet opens the hours of a completed shift', async () => {
+    const shift = buildShift({ status: 'completed', start: '2027-03-01 09:00' });
+    await renderSavedShift(shift, {
+      timesheetEntries: [buildTimesheetEntry({ shiftId: shift.id, clockOut: '13:10' })],
+    });
+
+    await pressButton('View timesheet');
+
+    expect(screen.getByText('4 h 10 min')).toBeOnTheScreen();
   });
 
   test('a started shift offers its timesheet instead of Save', async () => {
