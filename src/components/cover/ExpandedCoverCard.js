@@ -7,6 +7,7 @@ import { useCandidates } from '../../hooks/useCover';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatUnavailability } from '../../utils/coverText';
 import { formatShiftTimes } from '../../utils/dateTimeFormat';
+import { FeaturedName } from '../people/FeaturedName';
 import { AssignSection } from './AssignSection';
 import { OfferSection } from './OfferSection';
 import { StartsInTag } from './StartsInTag';
@@ -44,9 +45,7 @@ function ShiftHeading({ shift, now }) {
   return (
     <Row spread wrap>
       <View style={styles.summary}>
-        <Text variant="featured" tone="primary">
-          {shift.participantName}
-        </Text>
+        <FeaturedName name={shift.participantName} />
         <Text variant="bodyStrong" tabular>
           {formatShiftTimes(shift, now, timeZone)}
         </Text>

@@ -42,7 +42,7 @@ export function OfferCard({ offer, now }) {
         </View>
         <StartsInTag start={offer.start} now={now} urgentTone="warning" />
       </Row>
-      <IconRow icon="account-outline">
+      <IconRow icon="account-heart-outline">
         {[offer.participantFirstName, offer.suburb].filter(Boolean).join(' · ')}
       </IconRow>
       <IconRow icon="timer-sand">{formatWorkload(offer)}</IconRow>

@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Row, Text } from '..';
+import { Avatar, Row } from '..';
 import { SPACING } from '../../constants/theme';
-
-const MAX_FEATURED_NAME_LENGTH = 30;
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { FeaturedName } from './FeaturedName';
 
 /** The avatar and name at the top of a featured Card. `children` go below the name. */
 export function PersonHeading({ name, children }) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Row gap="md">
-      <Avatar name={name} size={48} />
+      {!isLargeText && <Avatar name={name} size={48} />}
       <View style={styles.text}>
-        <Text variant={name.length > MAX_FEATURED_NAME_LENGTH ? 'cardTitle' : 'featured'} tone="primary">
-          {name}
-        </Text>
+        <FeaturedName name={name} />
         {children}
       </View>
     </Row>

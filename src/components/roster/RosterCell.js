@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
+import { SCREENING_EXPIRED_DISPLAY } from '../../constants/labels/people';
 import { SHIFT_STATUS_DISPLAY } from '../../constants/labels/shiftStatus';
 import { RADIUS, TYPOGRAPHY } from '../../constants/theme';
 import { CELL_HEIGHT } from '../../hooks/useRosterLayout';
@@ -49,7 +50,9 @@ export function RosterCell({ label, shifts, canAddShift, now, timeZone, theme: {
       <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.end, { color }]}>
         {shifts.length > 1 ? `+${shifts.length - 1}` : getLocalTime(shift.end, timeZone)}
       </Text>
-      {shift.screeningExpired && <Icon name="shield-alert" size={14} tone="danger" style={styles.mark} />}
+      {shift.screeningExpired && (
+        <Icon name={SCREENING_EXPIRED_DISPLAY.icon} size={14} tone="danger" style={styles.mark} />
+      )}
     </Pressable>
   );
 }

@@ -1,4 +1,5 @@
 import { ListRow, ShiftStatusTag, Tag } from '..';
+import { SCREENING_EXPIRED_DISPLAY } from '../../constants/labels/people';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatTimeRange } from '../../utils/dateTimeFormat';
 import { getCounterpartName } from '../../utils/rosterText';
@@ -9,9 +10,13 @@ export function RosterShiftRow({ shift, view, now, ...rowProps }) {
   const timeZone = useTimeZone();
 
   return (
-    <ListRow title={formatTimeRange(shift.start, shift.end, timeZone)} subtitle={getCounterpartName(shift, view)} {...rowProps}>
+    <ListRow
+      title={formatTimeRange(shift.start, shift.end, timeZone)}
+      subtitle={getCounterpartName(shift, view)}
+      {...rowProps}
+    >
       <ShiftStatusTag status={getDisplayStatus(shift, now)} />
-      {shift.screeningExpired && <Tag tone="danger" icon="shield-alert" label="Screening expired" />}
+      {shift.screeningExpired && <Tag {...SCREENING_EXPIRED_DISPLAY} />}
     </ListRow>
   );
 }

@@ -3,7 +3,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ChoiceField, FormSheet, Notice, useSnackbar } from '..';
-import { KEPT_SHIFTS_HINT, SERIES_SCOPE_LABELS } from '../../constants/labels/shiftEditor';
+import {
+  CANCELLATION_REQUESTER_LABELS,
+  KEPT_SHIFTS_HINT,
+  SERIES_SCOPE_LABELS,
+} from '../../constants/labels/shiftEditor';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useCancelShift } from '../../hooks/useShiftMutations';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -11,16 +15,14 @@ import { zCancellationRequester } from '../../services/api/generated/schemas';
 import { formatShiftTimes } from '../../utils/dateTimeFormat';
 import { formatNoticeGiven, formatShiftResult } from '../../utils/shiftEditorText';
 
-const REQUESTER_OPTIONS = [
-  { value: 'participant', label: 'Participant', icon: 'account-heart-outline' },
-  { value: 'provider', label: 'Provider', icon: 'domain' },
-];
-const SCOPE_OPTIONS = Object.entries(SERIES_SCOPE_LABELS).map(([value, label]) => ({ value, label }));
-
 // Who asked decides whether the shift may be payable, so it has no default.
 const resolver = zodResolver(z.looseObject({ requestedBy: zCancellationRequester }), {
   error: () => 'Choose who asked to cancel.',
 });
+
+function buildOptions(labelsByValue) {
+  return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
+}
 
 export function CancelShiftSheet({ shift, onDismiss, onCancelled }) {
   const now = useCurrentTime();
@@ -57,18 +59,20 @@ export function CancelShiftSheet({ shift, onDismiss, onCancelled }) {
       errorTitle="Not cancelled"
     >
       <ChoiceField
+        segmented
         required
         control={form.control}
         name="requestedBy"
         label="Who asked?"
-        options={REQUESTER_OPTIONS}
+        options={buildOptions(CANCELLATION_REQUESTER_LABELS)}
       />
       {shift.series && (
         <ChoiceField
+          segmented
           control={form.control}
           name="scope"
           label="Which shifts?"
-          options={SCOPE_OPTIONS}
+          options={buildOptions(SERIES_SCOPE_LABELS)}
           hint={scope === 'following' ? KEPT_SHIFTS_HINT : undefined}
         />
       )}

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
 import {
-  Avatar,
   Button,
   Card,
   Columns,
@@ -15,6 +13,7 @@ import {
   StaleDataNotice,
   Text,
 } from '..';
+import { CANCELLATION_REQUESTER_LABELS } from '../../constants/labels/shiftEditor';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getMinutesBetween } from '../../utils/dateTime';
@@ -26,16 +25,14 @@ import {
 } from '../../utils/dateTimeFormat';
 import { NO_WORKER_NAME } from '../../utils/rosterRows';
 import { formatNoticeGiven } from '../../utils/shiftEditorText';
+import { PersonHeading } from '../people/PersonHeading';
 import { ShiftHistory } from '../timesheets/ShiftHistory';
 import { SeriesSummary } from './SeriesSummary';
 
 function CancellationCard({ shift, timeZone }) {
   return (
     <Card title="Cancellation">
-      <DetailRow
-        label="Who asked"
-        value={shift.cancellationRequestedBy === 'participant' ? 'Participant' : 'Provider'}
-      />
+      <DetailRow label="Who asked" value={CANCELLATION_REQUESTER_LABELS[shift.cancellationRequestedBy]} />
       <DetailRow label="When" value={formatDateTime(shift.cancelledAt, timeZone, 'short')} />
       <DetailRow label="Notice given" value={formatNoticeGiven(shift.cancelledAt, shift.start)} />
     </Card>
@@ -86,21 +83,15 @@ export function ReadOnlyShift({ shiftQuery, onDuplicate }) {
           <ShiftStatusTag status={shift.status} />
           <Text tone="secondary">{`${formatDuration(getMinutesBetween(shift.start, shift.end))} rostered`}</Text>
         </Row>
-        <Row gap="md">
-          <Avatar name={shift.participantName} size={48} />
-          <View style={styles.heading}>
-            <Text variant="featured" tone="primary">
-              {shift.participantName}
-            </Text>
-            <Text variant="bodyStrong" tabular>
-              {formatShiftTimes(shift, now, timeZone)}
-            </Text>
-          </View>
-        </Row>
+        <PersonHeading name={shift.participantName}>
+          <Text variant="bodyStrong" tabular>
+            {formatShiftTimes(shift, now, timeZone)}
+          </Text>
+        </PersonHeading>
         <Divider />
         <IconRow icon="account-outline">{shift.workerName ?? NO_WORKER_NAME}</IconRow>
         <IconRow icon="map-marker-outline">{shift.address}</IconRow>
-        {clockChange && <IconRow icon="clock-alert-outline">{clockChange}</IconRow>}
+        {clockChange && <IconRow icon="sun-clock-outline">{clockChange}</IconRow>}
         {shift.notes !== '' && <IconRow icon="text">{shift.notes}</IconRow>}
       </Card>
       {shift.series && <SeriesSummary series={shift.series} />}
@@ -110,7 +101,3 @@ export function ReadOnlyShift({ shiftQuery, onDuplicate }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flex: 1 },
-});

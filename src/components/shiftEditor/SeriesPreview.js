@@ -77,7 +77,7 @@ export function SeriesPreview({ request }) {
         describeOccurrence={({ reasons }, timeZone) => formatIneligibility(reasons[0], timeZone)}
       />
       <OccurrenceNotice
-        icon="clock-alert-outline"
+        icon="sun-clock-outline"
         title={`${preview.movedOccurrences.length} will move because the clocks go forward`}
         occurrences={preview.movedOccurrences}
         describeOccurrence={({ start, end }, timeZone) => formatTimeRange(start, end, timeZone)}

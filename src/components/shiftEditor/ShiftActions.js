@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ActionTile, Columns, Notice } from '..';
+import { SCREENING_EXPIRED_DISPLAY } from '../../constants/labels/people';
 import { SHIFT_STATUS_DISPLAY } from '../../constants/labels/shiftStatus';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getDisplayStatus } from '../../utils/shiftStatus';
@@ -35,8 +36,8 @@ export function ShiftActions({ shift, onDuplicate, onCancelled }) {
       {shift.screeningExpired && (
         <Notice
           tone="danger"
-          icon="shield-alert"
-          title="Screening expired"
+          icon={SCREENING_EXPIRED_DISPLAY.icon}
+          title={SCREENING_EXPIRED_DISPLAY.label}
           message={`This shift is after ${shift.workerName}’s NDIS worker screening expiry date.`}
         />
       )}

@@ -14,7 +14,7 @@ function ShiftTimeRemarks({ times }) {
       {endDate !== getLocalDate(times.start, timeZone) && (
         <IconRow icon="weather-night">{`Ends the next day, ${formatDate(endDate)}`}</IconRow>
       )}
-      {clockChange && <Notice icon="clock-alert-outline" message={clockChange} />}
+      {clockChange && <Notice icon="sun-clock-outline" message={clockChange} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ export const UNAVAILABILITY_REASON_DISPLAY = {
 export const INELIGIBILITY_ICONS = {
   shift_conflict: 'calendar-alert',
   time_off: 'calendar-remove-outline',
-  screening_expired: 'card-bulleted-off-outline',
+  screening_expired: 'shield-off-outline',
   worker_inactive: 'account-off-outline',
 };
 

@@ -6,6 +6,8 @@ export const USER_STATUS_DISPLAY = {
   deactivated: { label: 'Deactivated', icon: 'cancel', tone: 'neutral' },
 };
 
+export const SCREENING_EXPIRED_DISPLAY = { label: 'Screening expired', icon: 'shield-off', tone: 'danger' };
+
 export const PERSON_FIELD_LABELS = {
   name: 'Name',
   email: 'Email',

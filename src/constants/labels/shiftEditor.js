@@ -16,6 +16,8 @@ export const REPEAT_OPTIONS = [
   { value: 2, label: 'Fortnightly' },
 ];
 
+export const CANCELLATION_REQUESTER_LABELS = { participant: 'Participant', provider: 'Provider' };
+
 export const SERIES_SCOPE_LABELS = { single: 'This shift', following: 'This and following' };
 
 export const KEPT_SHIFTS_HINT = 'Shifts that have started, or were changed on their own, stay as they are.';
