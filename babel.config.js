@@ -1,7 +1,11 @@
+// Rewrites Paper imports to single modules, so only the components in use are loaded.
+const PAPER_PLUGIN = 'react-native-paper/babel';
+
 module.exports = {
   presets: ['babel-preset-expo'],
   env: {
-    // Rewrites Paper imports to single modules, so the bundle holds only the components in use.
-    production: { plugins: ['react-native-paper/babel'] },
+    production: { plugins: [PAPER_PLUGIN] },
+    // lazyImports matches Metro's inlineRequires: a module is transformed and evaluated at its first use.
+    test: { presets: [['babel-preset-expo', { lazyImports: () => true }]], plugins: [PAPER_PLUGIN] },
   },
 };

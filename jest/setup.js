@@ -1,6 +1,12 @@
 import { configure } from '@testing-library/react-native';
 import { Dimensions, Platform, ReactNativeVersion } from 'react-native';
 
+// React's development build captures a stack trace for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
+// React Native's preset makes this a mock function, which records each of React's calls for every fiber.
+performance.now = Date.now;
+
 // React Native's preset reports version 1000.0, for which React Navigation uses a deprecated API.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
 
