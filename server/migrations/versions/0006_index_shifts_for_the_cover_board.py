@@ -2,8 +2,8 @@
 
 from alembic import op
 
-revision = "53275c6b5d9f"
-down_revision = "cfb47b16ec96"
+revision = "0006"
+down_revision = "0005"
 
 
 def upgrade() -> None:

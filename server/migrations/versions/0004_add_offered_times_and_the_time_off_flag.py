@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "bc815c32c86f"
-down_revision = "52e8802b9c55"
+revision = "0004"
+down_revision = "0003"
 
 
 def upgrade() -> None:

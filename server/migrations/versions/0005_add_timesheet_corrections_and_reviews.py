@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "cfb47b16ec96"
-down_revision = "bc815c32c86f"
+revision = "0005"
+down_revision = "0004"
 
 
 def upgrade() -> None:

@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "52e8802b9c55"
-down_revision = "eaa75544a48a"
+revision = "0003"
+down_revision = "0002"
 
 
 def upgrade() -> None:
