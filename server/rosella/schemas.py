@@ -5,6 +5,7 @@ from typing import Any, Self
 from pydantic import BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_camel
 
+from rosella.errors import InvalidInputError
 from rosella.fields import Latitude, LocalDate, Longitude
 
 MAX_RANGE_DAYS = 366
@@ -46,8 +47,8 @@ class DateRangeQuery(Schema):
     @model_validator(mode="after")
     def validate_range(self) -> Self:
         if not 0 <= (self.to_date - self.from_date).days <= MAX_RANGE_DAYS:
-            raise ValueError(
-                f"to={self.to_date} is not 0 to {MAX_RANGE_DAYS} days after from={self.from_date}"
+            raise InvalidInputError(
+                {"to": f"to={self.to_date} is not 0 to {MAX_RANGE_DAYS} days after from={self.from_date}"}
             )
         return self
 
@@ -60,5 +61,7 @@ class CoordinatesRequest(Schema):
     def validate_coordinate_pair(self) -> Self:
         is_half_sent = len({"lat", "lng"} & self.model_fields_set) == 1
         if is_half_sent or (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be set or cleared together")
+            raise InvalidInputError(
+                dict.fromkeys(("lat", "lng"), "lat and lng must be set or cleared together")
+            )
         return self

@@ -78,4 +78,6 @@ def test_cursor_continues_a_full_page(coordinator_client, monkeypatch):
     "query", ["from=2027-03-08", "from=2027-03-08&to=2027-03-07", "from=2027-01-01&to=2028-01-03"]
 )
 def test_missing_reversed_or_long_range_is_refused(coordinator_client, query):
-    assert coordinator_client.get(f"/shifts?{query}").status_code == 422
+    response = coordinator_client.get(f"/shifts?{query}")
+
+    assert (response.status_code, list(response.json["details"]["fields"])) == (422, ["to"])
