@@ -26,6 +26,12 @@ def get_week_start(local_date: date) -> date:
     return local_date - timedelta(days=local_date.weekday())
 
 
+def get_week_bounds(instant: datetime, zone: ZoneInfo) -> tuple[datetime, datetime]:
+    """Return the half-open UTC interval of the local week, from Monday, that contains `instant`."""
+    monday = get_week_start(get_local_date(instant, zone))
+    return get_range_bounds(monday, monday + timedelta(days=6), zone)
+
+
 def truncate_to_minute(instant: datetime) -> datetime:
     return instant.astimezone(UTC).replace(second=0, microsecond=0)
 

@@ -8,13 +8,13 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from enum import StrEnum, auto
 from itertools import pairwise
-from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from rosella.local_time import get_local_date, get_week_start
 from rosella.schemas import Schema
 
 MINUTE = timedelta(minutes=1)
+WEEK = timedelta(weeks=1)
 MAX_MERGED_GAP = timedelta(minutes=60)
 
 
@@ -51,36 +51,34 @@ MAX_DAILY_SPAN = AwardRule(AwardWarningCode.DAILY_SPAN, "25.6", timedelta(hours=
 MIN_REST = AwardRule(AwardWarningCode.SHORT_REST, "25.4", timedelta(hours=10), is_minimum=True)
 
 
-class Visit(NamedTuple):
-    """The times of one shift, in UTC so that a difference is elapsed time."""
-
-    start: datetime
-    end: datetime
+# The start and end of one shift, in UTC so that their difference is elapsed time.
+Visit = tuple[datetime, datetime]
 
 
-@dataclass
+@dataclass(slots=True)
 class WorkPeriod:
     """Consecutive visits with gaps of at most MAX_MERGED_GAP."""
 
     local_date: date
     start: datetime
     end: datetime
-    visits: list[Visit]
+    # Without the gaps.
+    worked_duration: timedelta
 
 
 def merge_visits(visits: Iterable[Visit], zone: ZoneInfo) -> list[WorkPeriod]:
     periods: list[WorkPeriod] = []
-    for visit in sorted(visits):
-        if periods and visit.start - periods[-1].end <= MAX_MERGED_GAP:
-            periods[-1].end = max(periods[-1].end, visit.end)
-            periods[-1].visits.append(visit)
+    for start, end in sorted(visits):
+        if periods and start - periods[-1].end <= MAX_MERGED_GAP:
+            periods[-1].end = max(periods[-1].end, end)
+            periods[-1].worked_duration += end - start
         else:
-            periods.append(WorkPeriod(get_local_date(visit.start, zone), visit.start, visit.end, [visit]))
+            periods.append(WorkPeriod(get_local_date(start, zone), start, end, end - start))
     return periods
 
 
-def sum_durations(visits: Iterable[Visit]) -> timedelta:
-    return sum((visit.end - visit.start for visit in visits), timedelta())
+def sum_worked_durations(periods: list[WorkPeriod]) -> timedelta:
+    return sum([period.worked_duration for period in periods], timedelta())
 
 
 def list_adjacent_rests(period: WorkPeriod, periods: list[WorkPeriod]) -> list[timedelta]:
@@ -98,15 +96,17 @@ def find_award_warnings(visit: Visit, other_visits: Iterable[Visit], zone: ZoneI
     Gaps count towards a period's length and a day's span, but not towards daily or weekly hours.
     """
     periods = merge_visits([visit, *other_visits], zone)
-    period = next(other for other in periods if visit in other.visits)
+    start, _end = visit
+    period = next(other for other in periods if start < other.end)
     week_start = get_week_start(period.local_date)
+    week_end = week_start + WEEK
     day_periods = [other for other in periods if other.local_date == period.local_date]
-    week_periods = [other for other in periods if get_week_start(other.local_date) == week_start]
+    week_periods = [other for other in periods if week_start <= other.local_date < week_end]
 
     measurements = [
         (MIN_PERIOD, period.end - period.start),
-        (MAX_DAILY_HOURS, sum_durations(item for other in day_periods for item in other.visits)),
-        (MAX_WEEKLY_HOURS, sum_durations(item for other in week_periods for item in other.visits)),
+        (MAX_DAILY_HOURS, sum_worked_durations(day_periods)),
+        (MAX_WEEKLY_HOURS, sum_worked_durations(week_periods)),
         (MAX_DAILY_SPAN, day_periods[-1].end - day_periods[0].start),
     ]
     if rests := list_adjacent_rests(period, periods):

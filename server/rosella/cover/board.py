@@ -6,11 +6,11 @@ from datetime import datetime, timedelta
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import joinedload
 
-from rosella.cover.offer_conditions import IS_CURRENT_OFFER
+from rosella.cover.offer_conditions import IS_CURRENT_DECLINE, IS_WAITING_OFFER
 from rosella.cover.schemas import CoverBoardResponse, CoverShiftResponse
 from rosella.database import db
 from rosella.models.cover import CoverOffer, OfferStatus, Unavailability
-from rosella.models.shift import MAX_SHIFT_HOURS, Shift, ShiftStatus
+from rosella.models.shift import Shift, ShiftStatus, build_unended_condition
 from rosella.models.user import User
 from rosella.permissions import get_or_404, select_visible_shifts
 
@@ -19,9 +19,7 @@ UNFILLED_HORIZON = timedelta(days=14)
 
 
 def select_unended_shifts(status: ShiftStatus, coordinator: User, now: datetime) -> Select[Shift]:
-    return select_visible_shifts(coordinator).where(
-        Shift.status == status, Shift.start > now - timedelta(hours=MAX_SHIFT_HOURS), Shift.end > now
-    )
+    return select_visible_shifts(coordinator).where(Shift.status == status, build_unended_condition(now))
 
 
 def load_soonest_shifts(statement: Select[Shift]) -> Sequence[Shift]:
@@ -47,7 +45,7 @@ def load_latest_unavailabilities(shifts: Sequence[Shift]) -> dict[str, Unavailab
 def count_current_offers(shifts: Sequence[Shift]) -> dict[tuple[str, OfferStatus], int]:
     statement = (
         select(CoverOffer.shift_id, CoverOffer.status, func.count())
-        .where(CoverOffer.shift_id.in_([shift.id for shift in shifts]), IS_CURRENT_OFFER)
+        .where(CoverOffer.shift_id.in_([shift.id for shift in shifts]), IS_WAITING_OFFER | IS_CURRENT_DECLINE)
         .group_by(CoverOffer.shift_id, CoverOffer.status)
     )
     return {(shift_id, status): count for shift_id, status, count in db.session.execute(statement)}

@@ -2,8 +2,7 @@
 
 from sqlalchemy import func, select
 
-from rosella.cover.assessments import assess_assignments
-from rosella.cover.eligibility import Assignment
+from rosella.cover.assessments import assess_workers
 from rosella.cover.offer_recipients import list_active_workers, load_offer_history
 from rosella.cover.schemas import CandidateResponse
 from rosella.database import db
@@ -34,9 +33,7 @@ def get_sort_key(candidate: CandidateResponse) -> tuple[bool, bool, int, int, st
 def list_candidates(shift_id: str, *, coordinator: User) -> list[CandidateResponse]:
     shift = get_or_404(select_visible_shifts(coordinator), shift_id)
     workers = list_active_workers(coordinator)
-    assessments = assess_assignments(
-        [Assignment(worker, shift.start, shift.end) for worker in workers], ignored_shift_ids=[shift.id]
-    )
+    assessments = assess_workers(workers, shift.start, shift.end, ignored_shift_ids=[shift.id])
     completed_counts = count_completed_shifts_by_worker_id(shift.participant_id)
     history = load_offer_history(shift)
     candidates = [
@@ -50,7 +47,7 @@ def list_candidates(shift_id: str, *, coordinator: User) -> list[CandidateRespon
             warnings=assessment.warnings,
             offer_status=history.status_by_worker_id.get(worker.id),
             has_reported_unavailable=worker.id in history.unavailable_worker_ids,
-            is_offerable=not assessment.reasons and history.allows_offer(worker),
+            is_offerable=not assessment.reasons and history.allows_offer(worker.id),
         )
         for worker, assessment in zip(workers, assessments, strict=True)
     ]

@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterator, Sequence
-from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum, auto
 from typing import NamedTuple
@@ -15,6 +14,7 @@ from rosella.database import db
 from rosella.errors import RuleError
 from rosella.local_time import get_local_date
 from rosella.models.cover import TimeOff
+from rosella.models.organisation import Organisation
 from rosella.models.participant import Participant
 from rosella.models.shift import Shift, ShiftStatus, build_overlap_condition
 from rosella.models.user import Role, User
@@ -42,18 +42,20 @@ class IneligibilityReason(Schema):
     expiry_date: date | None = None
 
 
-class IneligibleWorkerError(RuleError):
-    def __init__(self, worker: User, reason: IneligibilityReason) -> None:
-        details = reason.model_dump(exclude={"code"}, exclude_none=True)
-        super().__init__(
-            f"worker id={worker.id} is ineligible: {reason.code}", worker_name=worker.name, **details
-        )
-        self.code = reason.code
+class WorkerRow(NamedTuple):
+    """The attributes of `User` that cover reads. ORM objects are too slow for a list of every worker."""
+
+    organisation: Organisation
+    id: str
+    name: str
+    phone: str | None
+    role: Role
+    active: bool
+    screening_expiry_date: date | None
 
 
-@dataclass(frozen=True)
-class Assignment:
-    worker: User
+class Assignment(NamedTuple):
+    worker: User | WorkerRow
     start: datetime
     end: datetime
 
@@ -65,12 +67,21 @@ class HeldShift(NamedTuple):
     end: datetime
 
 
+class IneligibleWorkerError(RuleError):
+    def __init__(self, worker: User | WorkerRow, reason: IneligibilityReason) -> None:
+        details = reason.model_dump(exclude={"code"}, exclude_none=True)
+        super().__init__(
+            f"worker id={worker.id} is ineligible: {reason.code}", worker_name=worker.name, **details
+        )
+        self.code = reason.code
+
+
 def build_held_shift_condition(
-    assignments: Sequence[Assignment], ignored_shift_ids: Collection[str]
+    worker_ids: Collection[str], ignored_shift_ids: Collection[str]
 ) -> ColumnElement[bool]:
-    """Match the shifts that occupy the workers of `assignments`."""
+    """Match the shifts that occupy these workers."""
     return and_(
-        Shift.worker_id.in_({assignment.worker.id for assignment in assignments}),
+        Shift.worker_id.in_(worker_ids),
         Shift.id.not_in(ignored_shift_ids),
         Shift.status != ShiftStatus.CANCELLED,
     )
@@ -83,7 +94,9 @@ def load_shifts_by_worker_id(
         select(Shift.worker_id, Shift.id, Participant.name, Shift.start, Shift.end)
         .join(Shift.participant)
         .where(
-            build_held_shift_condition(assignments, ignored_shift_ids),
+            build_held_shift_condition(
+                {assignment.worker.id for assignment in assignments}, ignored_shift_ids
+            ),
             build_overlap_condition(
                 min(assignment.start for assignment in assignments),
                 max(assignment.end for assignment in assignments),

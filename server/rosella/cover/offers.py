@@ -2,12 +2,13 @@
 
 from datetime import datetime
 
-from sqlalchemy import exists, insert, select
+from sqlalchemy import insert
 
-from rosella.alerts.service import alert_coordinators, alert_users
+from rosella.alerts.service import alert_users
 from rosella.cover.eligibility import Assignment, find_ineligibility_reasons, validate_eligibility
 from rosella.cover.errors import AlreadyCoveredError, CoverNotNeededError, OfferClosedError
 from rosella.cover.offer_recipients import list_active_workers, load_offer_history
+from rosella.cover.pending_offers import alert_if_nobody_is_waiting
 from rosella.cover.received_offers import get_offer_outcome
 from rosella.cover.schemas import OfferOutcome, OfferResponse
 from rosella.cover.unavailability import validate_shift_not_ended
@@ -28,7 +29,7 @@ from rosella.shifts.transitions import ShiftEvent
 
 def list_recipient_ids(shift: Shift, coordinator: User) -> list[str]:
     history = load_offer_history(shift)
-    workers = [worker for worker in list_active_workers(coordinator) if history.allows_offer(worker)]
+    workers = [worker for worker in list_active_workers(coordinator) if history.allows_offer(worker.id)]
     reason_lists = find_ineligibility_reasons(
         [Assignment(worker, shift.start, shift.end) for worker in workers]
     )
@@ -91,17 +92,6 @@ def accept_offer(offer_id: str, *, worker: User, now: datetime) -> Shift:
     return shift
 
 
-def has_pending_offers(shift: Shift) -> bool:
-    condition = exists().where(CoverOffer.status == OfferStatus.PENDING, CoverOffer.shift_id == shift.id)
-    return db.session.execute(select(condition)).scalar_one()
-
-
-def alert_declined_by_everyone(shift: Shift, now: datetime) -> None:
-    body = f"Nobody accepted {format_shift_times(shift)}. It still has no worker."
-    is_urgent = is_shift_urgent(shift.start, shift.end, now)
-    alert_coordinators(shift.org_id, AlertKind.COVER_DECLINED, shift.id, body, now=now, is_urgent=is_urgent)
-
-
 def decline_offer(offer_id: str, *, worker: User, now: datetime) -> CoverOffer:
     """Declining a closed offer changes nothing. It is refused only if the worker holds the shift."""
     offer = get_or_404(select_visible_offers(worker), offer_id)
@@ -110,6 +100,6 @@ def decline_offer(offer_id: str, *, worker: User, now: datetime) -> CoverOffer:
         raise OfferClosedError(f"offer id={offer.id} has outcome={outcome}")
     if outcome == OfferOutcome.OPEN:
         record_response(offer, OfferStatus.DECLINED, now)
-        if not has_pending_offers(offer.shift):
-            alert_declined_by_everyone(offer.shift, now)
+        if offer.is_worker_eligible:
+            alert_if_nobody_is_waiting([offer.shift_id], now)
     return offer

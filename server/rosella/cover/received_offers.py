@@ -5,11 +5,12 @@ from datetime import datetime, timedelta
 from sqlalchemy import case
 from sqlalchemy.orm import contains_eager
 
-from rosella.cover.assessments import assess_assignments
-from rosella.cover.eligibility import Assignment
+from rosella.cover.assessments import count_week_minutes, load_visits_by_worker_id
+from rosella.cover.eligibility import Assignment, find_ineligibility_reasons
 from rosella.cover.offer_conditions import IS_LATEST_OFFER
 from rosella.cover.schemas import OfferOutcome, OfferResponse, ReceivedOfferResponse
 from rosella.database import db
+from rosella.local_time import get_week_bounds
 from rosella.models.cover import CoverOffer, OfferStatus
 from rosella.models.participant import Participant
 from rosella.models.shift import Shift, ShiftStatus
@@ -17,7 +18,6 @@ from rosella.models.user import User
 from rosella.permissions import select_visible_offers
 from rosella.shifts.queries import IS_AT_PARTICIPANT_ADDRESS
 
-MAX_LISTED_OFFERS = 200
 LISTED_AFTER_END = timedelta(days=7)
 
 
@@ -35,6 +35,17 @@ def get_offer_outcome(offer: CoverOffer, now: datetime) -> OfferOutcome:
     return OfferOutcome.WITHDRAWN
 
 
+def count_week_minutes_by_offer_id(offers: list[CoverOffer], worker: User) -> dict[str, int]:
+    if not offers:
+        return {}
+    bounds_by_offer_id = {
+        offer.id: get_week_bounds(offer.start, worker.organisation.zone) for offer in offers
+    }
+    week_starts, week_ends = zip(*bounds_by_offer_id.values(), strict=True)
+    visits = load_visits_by_worker_id([worker.id], min(week_starts), max(week_ends))[worker.id]
+    return {offer_id: count_week_minutes(visits, *bounds) for offer_id, bounds in bounds_by_offer_id.items()}
+
+
 def list_received_offers(*, worker: User, now: datetime) -> list[ReceivedOfferResponse]:
     """Return the latest offer for each shift: pending offers first, and each group soonest first."""
     statement = (
@@ -45,13 +56,16 @@ def list_received_offers(*, worker: User, now: datetime) -> list[ReceivedOfferRe
         .options(contains_eager(CoverOffer.shift))
         .where(CoverOffer.end > now - LISTED_AFTER_END, IS_LATEST_OFFER)
         .order_by(CoverOffer.status != OfferStatus.PENDING, CoverOffer.start, CoverOffer.id)
-        .limit(MAX_LISTED_OFFERS)
     )
     rows = db.session.execute(statement).all()
-    assessments = assess_assignments([Assignment(worker, offer.start, offer.end) for offer, _, _ in rows])
+    offers = [offer for offer, _name, _suburb in rows]
+    reason_lists = find_ineligibility_reasons(
+        [Assignment(worker, offer.start, offer.end) for offer in offers]
+    )
+    week_minutes_by_offer_id = count_week_minutes_by_offer_id(offers, worker)
 
     responses = []
-    for (offer, participant_name, suburb), assessment in zip(rows, assessments, strict=True):
+    for (offer, participant_name, suburb), reasons in zip(rows, reason_lists, strict=True):
         outcome = get_offer_outcome(offer, now)
         responses.append(
             ReceivedOfferResponse(
@@ -59,8 +73,8 @@ def list_received_offers(*, worker: User, now: datetime) -> list[ReceivedOfferRe
                 outcome=outcome,
                 participant_first_name=participant_name.split()[0],
                 suburb=suburb,
-                week_minutes=assessment.week_minutes,
-                reasons=assessment.reasons if outcome == OfferOutcome.OPEN else [],
+                week_minutes=week_minutes_by_offer_id[offer.id],
+                reasons=reasons if outcome == OfferOutcome.OPEN else [],
             )
         )
     return responses

@@ -27,7 +27,7 @@ def alert_about_screening(user: User, expiry_date: date, now: datetime) -> None:
     user.screening_alerted_at = now
     verb = "expired" if expiry_date < get_local_date(now, user.organisation.zone) else "expires"
     text = f"NDIS worker screening {verb} on {format_date(expiry_date)} {expiry_date.year}."
-    alert_coordinators(user.org_id, AlertKind.SCREENING_EXPIRING, user.id, f"{user.name}'s {text}", now=now)
+    alert_coordinators(user.org_id, AlertKind.SCREENING_EXPIRING, user.id, f"{user.name}’s {text}", now=now)
     if not user.is_coordinator:
         alert_users([user.id], AlertKind.SCREENING_EXPIRING, user.id, f"Your {text}", now=now)
 

@@ -6,7 +6,6 @@ from datetime import datetime
 from rosella.cover.errors import ShiftEndedError, WorkerChangedError
 from rosella.cover.schemas import UnavailabilityRequest
 from rosella.database import db
-from rosella.models.base import create_id
 from rosella.models.cover import Unavailability, UnavailabilityReason
 from rosella.models.shift import Shift
 from rosella.models.user import User
@@ -33,7 +32,6 @@ def release_shifts(
     """Move `shifts` to `needs_cover`, with one alert for each person concerned."""
     unavailabilities = [
         Unavailability(
-            id=create_id(),
             org_id=shift.org_id,
             shift_id=shift.id,
             worker_id=shift.worker_id,
@@ -44,6 +42,8 @@ def release_shifts(
         )
         for shift in shifts
     ]
+    for shift in shifts:
+        shift.is_individually_changed = True
     apply_changes(
         [ShiftChange(shift, ShiftEvent.REPORT_UNAVAILABLE) for shift in shifts], actor=actor, now=now
     )

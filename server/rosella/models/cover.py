@@ -1,15 +1,12 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import ForeignKey, Index, false
+from sqlalchemy import ForeignKey, Index, false, true
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rosella.models.base import OrganisationRecord
 from rosella.models.shift import Shift
 from rosella.models.user import User
-
-# Without it, the cover board and its badge read every future shift of the organisation.
-Index(None, Shift.org_id, Shift.status, Shift.start)
 
 
 class UnavailabilityReason(StrEnum):
@@ -58,6 +55,8 @@ class CoverOffer(OrganisationRecord):
     start: Mapped[datetime]
     end: Mapped[datetime]
     status: Mapped[OfferStatus]
+    # For a pending offer, the result of the last eligibility check. `cover.pending_offers` maintains it.
+    is_worker_eligible: Mapped[bool] = mapped_column(server_default=true())
     sent_at: Mapped[datetime]
     responded_at: Mapped[datetime | None]
 

@@ -36,6 +36,7 @@ class Shift(OrganisationRecord):
     __tablename__ = "shifts"
     __table_args__ = (
         Index(None, "org_id", "start"),
+        Index(None, "org_id", "status", "start"),
         Index(None, "worker_id", "start"),
         Index(None, "participant_id", "start"),
         Index(None, "series_id", "start"),
@@ -79,7 +80,12 @@ class FormerAssignment(Record):
     removed_at: Mapped[datetime]
 
 
+def build_unended_condition(now: datetime) -> ColumnElement[bool]:
+    """Match shifts that end after `now`."""
+    # The bound on `start` is implied by the other, but lets SQLite use the indexes on `start`.
+    return and_(Shift.start > now - timedelta(hours=MAX_SHIFT_HOURS), Shift.end > now)
+
+
 def build_overlap_condition(start: datetime, end: datetime) -> ColumnElement[bool]:
     """Match shifts that overlap the half-open interval."""
-    # The lower bound is implied by the others, but lets SQLite use the indexes on `start`.
-    return and_(Shift.start > start - timedelta(hours=MAX_SHIFT_HOURS), Shift.start < end, Shift.end > start)
+    return and_(build_unended_condition(start), Shift.start < end)

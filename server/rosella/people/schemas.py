@@ -38,6 +38,8 @@ class UpdateUserRequest(OptionalUserFields):
     name: Name = OMITTED
     email: Email = OMITTED
     role: Role = OMITTED
+    # A change has the effects of the activate or deactivate route.
+    active: bool = OMITTED
 
 
 class InvitationsRequest(Schema):

@@ -3,10 +3,10 @@ from datetime import datetime
 
 from rosella.audit import assign_values, record_audit_event
 from rosella.auth.sessions import end_user_sessions
+from rosella.cover.pending_offers import recheck_offers, withdraw_worker_offers
 from rosella.database import db
 from rosella.errors import NotFoundError, RuleError
 from rosella.live_updates import list_coordinator_ids, publish_change
-from rosella.models.cover import CoverOffer
 from rosella.models.shift import Shift
 from rosella.models.user import Role, User, UserStatus
 from rosella.people.future_shifts import list_future_shifts
@@ -14,7 +14,7 @@ from rosella.people.invitations import send_invites
 from rosella.people.schemas import CreateUserRequest, UpdateUserRequest, UserDetailResponse, UserResponse
 from rosella.permissions import get_or_404, select_visible_users
 from rosella.shifts.changes import ShiftChange
-from rosella.shifts.lifecycle import apply_changes, expire_offers
+from rosella.shifts.lifecycle import apply_changes
 from rosella.shifts.transitions import ShiftEvent
 
 
@@ -59,7 +59,7 @@ def create_user(body: CreateUserRequest, *, coordinator: User, now: datetime) ->
 def remove_from_roster(worker: User, *, coordinator: User, now: datetime) -> None:
     shifts = list_future_shifts(Shift.worker_id == worker.id, user=coordinator, now=now)
     apply_changes([ShiftChange(shift, ShiftEvent.UNASSIGN) for shift in shifts], actor=coordinator, now=now)
-    expire_offers(CoverOffer.worker_id == worker.id)
+    withdraw_worker_offers(worker.id, now=now)
 
 
 def update_user(user_id: str, body: UpdateUserRequest, *, coordinator: User, now: datetime) -> User:
@@ -71,11 +71,17 @@ def update_user(user_id: str, body: UpdateUserRequest, *, coordinator: User, now
             end_user_sessions(user)
     if body.role == Role.WORKER:
         validate_other_coordinator_exists(user)
-    if body.role == Role.COORDINATOR:
-        remove_from_roster(user, coordinator=coordinator, now=now)
-    if changes := assign_values(user, body.model_dump(exclude_unset=True)):
+    if changes := assign_values(user, body.model_dump(exclude={"active"}, exclude_unset=True)):
         record_audit_event(user, "edit", changes, actor=coordinator, now=now)
         publish_change("user", user.id, org_id=user.org_id, worker_ids=[user.id])
+    if body.role == Role.COORDINATOR:
+        remove_from_roster(user, coordinator=coordinator, now=now)
+    if "screening_expiry_date" in changes:
+        recheck_offers([user.id], now)
+    if body.active is True and not user.active:
+        activate_user(user.id, coordinator=coordinator, now=now)
+    if body.active is False and user.active:
+        deactivate_user(user.id, coordinator=coordinator, now=now)
     return user
 
 

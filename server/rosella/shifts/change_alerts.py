@@ -10,7 +10,7 @@ from rosella.database import db
 from rosella.live_updates import list_coordinator_ids
 from rosella.local_time import format_interval
 from rosella.models.alert import AlertKind
-from rosella.models.shift import Shift
+from rosella.models.shift import Shift, ShiftStatus
 from rosella.models.user import User
 from rosella.shifts.changes import AppliedChange
 from rosella.shifts.times import is_shift_urgent
@@ -46,7 +46,9 @@ def format_shift_times(shift: Shift) -> str:
 
 
 def choose_coordinator_template(change: AppliedChange, actor: User | None) -> AlertTemplate | None:
-    if change.is_cover_filled(actor):
+    is_accepted_offer = actor is not None and actor.id == change.shift.worker_id
+    needed_cover = change.previous_status == ShiftStatus.NEEDS_COVER
+    if change.event == ShiftEvent.ASSIGN and (needed_cover or is_accepted_offer):
         return COVER_FILLED
     return COORDINATOR_TEMPLATE_BY_EVENT.get(change.event)
 

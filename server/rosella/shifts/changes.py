@@ -4,8 +4,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 
-from rosella.models.shift import Shift, ShiftStatus
-from rosella.models.user import User
+from rosella.models.shift import UNCOVERED_STATUSES, Shift, ShiftStatus
 from rosella.shifts.transitions import ShiftEvent
 
 
@@ -30,8 +29,12 @@ class AppliedChange:
     def has_new_times(self) -> bool:
         return (self.shift.start, self.shift.end) != (self.previous_start, self.previous_end)
 
-    def is_cover_filled(self, actor: User | None) -> bool:
-        is_accepted_offer = actor is not None and actor.id == self.shift.worker_id
-        return self.event == ShiftEvent.ASSIGN and (
-            self.previous_status == ShiftStatus.NEEDS_COVER or is_accepted_offer
-        )
+    @property
+    def closes_offers(self) -> bool:
+        is_uncovered = self.shift.status in UNCOVERED_STATUSES
+        return self.previous_status in UNCOVERED_STATUSES and (self.has_new_times or not is_uncovered)
+
+    @property
+    def affects_conflicts(self) -> bool:
+        has_new_worker = self.shift.worker_id != self.previous_worker_id
+        return has_new_worker or self.has_new_times or self.shift.status == ShiftStatus.CANCELLED

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import joinedload
 
 from rosella.alerts.service import alert_coordinators, alert_users
+from rosella.cover.pending_offers import expire_offers
 from rosella.database import db
 from rosella.models.alert import AlertKind
 from rosella.models.cover import CoverOffer
@@ -14,7 +15,7 @@ from rosella.models.shift import UNCOVERED_STATUSES, Shift, ShiftStatus
 from rosella.models.user import User
 from rosella.shifts.change_alerts import format_shift_times
 from rosella.shifts.changes import ShiftChange
-from rosella.shifts.lifecycle import apply_changes, expire_offers
+from rosella.shifts.lifecycle import apply_changes
 from rosella.shifts.transitions import ShiftEvent
 
 LATE_CLOCK_IN_DELAY = timedelta(minutes=10)
@@ -77,4 +78,4 @@ def alert_overdue_clock_outs(now: datetime) -> None:
 
 
 def expire_ended_offers(now: datetime) -> None:
-    expire_offers(CoverOffer.shift.has(Shift.end <= now))
+    expire_offers(CoverOffer.end <= now)

@@ -4,32 +4,16 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, update
-
 from rosella.audit import assign_values, record_audit_event
+from rosella.cover.pending_offers import expire_offers, recheck_offers
 from rosella.database import db
 from rosella.live_updates import publish_change
-from rosella.models.cover import CoverOffer, OfferStatus
-from rosella.models.shift import UNCOVERED_STATUSES, FormerAssignment
+from rosella.models.cover import CoverOffer
+from rosella.models.shift import FormerAssignment
 from rosella.models.user import User
 from rosella.shifts.change_alerts import alert_about_changes
 from rosella.shifts.changes import AppliedChange, ShiftChange
 from rosella.shifts.transitions import ShiftEvent, get_next_status
-
-
-def expire_offers(condition: ColumnElement[bool]) -> None:
-    """Expire the pending offers that match `condition`."""
-    statement = (
-        update(CoverOffer)
-        .where(CoverOffer.status == OfferStatus.PENDING, condition)
-        .values(status=OfferStatus.EXPIRED)
-        .returning(CoverOffer)
-    )
-    offers = db.session.scalars(statement).all()
-    for org_id in {offer.org_id for offer in offers}:
-        organisation_offers = [offer for offer in offers if offer.org_id == org_id]
-        worker_ids = [offer.worker_id for offer in organisation_offers]
-        publish_change("offer", organisation_offers[0].id, org_id=org_id, worker_ids=worker_ids)
 
 
 def get_implied_values(event: ShiftEvent, now: datetime) -> dict[str, Any]:
@@ -60,10 +44,25 @@ def write_change(change: ShiftChange, *, actor: User | None, now: datetime) -> A
             db.session.add(
                 FormerAssignment(shift_id=shift.id, worker_id=applied.previous_worker_id, removed_at=now)
             )
-    if change.event == ShiftEvent.REPORT_UNAVAILABLE or applied.is_cover_filled(actor):
-        shift.is_individually_changed = True
     record_audit_event(shift, change.event, changes, actor=actor, now=now)
     return applied
+
+
+def collect_worker_ids(changes: list[AppliedChange]) -> set[str]:
+    """Return the workers who hold the shifts, or held them before the changes."""
+    return {
+        worker_id
+        for change in changes
+        for worker_id in (change.shift.worker_id, change.previous_worker_id)
+        if worker_id
+    }
+
+
+def update_offers(changes: list[AppliedChange], now: datetime) -> None:
+    if shift_ids := [change.shift.id for change in changes if change.closes_offers]:
+        expire_offers(CoverOffer.shift_id.in_(shift_ids))
+    if worker_ids := collect_worker_ids([change for change in changes if change.affects_conflicts]):
+        recheck_offers(worker_ids, now)
 
 
 def apply_changes(changes: Sequence[ShiftChange], *, actor: User | None, now: datetime) -> None:
@@ -74,17 +73,9 @@ def apply_changes(changes: Sequence[ShiftChange], *, actor: User | None, now: da
     if not changes:
         return
     applied_changes = [write_change(change, actor=actor, now=now) for change in changes]
-    withdrawn_shift_ids = [
-        change.shift.id
-        for change in applied_changes
-        if change.previous_status in UNCOVERED_STATUSES
-        and (change.has_new_times or change.shift.status not in UNCOVERED_STATUSES)
-    ]
-    if withdrawn_shift_ids:
-        expire_offers(CoverOffer.shift_id.in_(withdrawn_shift_ids))
     alert_about_changes(applied_changes, actor=actor, now=now)
-
+    update_offers(applied_changes, now)
     first_shift = changes[0].shift
-    worker_ids = {change.shift.worker_id for change in applied_changes}
-    worker_ids |= {change.previous_worker_id for change in applied_changes}
-    publish_change("shift", first_shift.id, org_id=first_shift.org_id, worker_ids=worker_ids)
+    publish_change(
+        "shift", first_shift.id, org_id=first_shift.org_id, worker_ids=collect_worker_ids(applied_changes)
+    )

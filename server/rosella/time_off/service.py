@@ -1,18 +1,17 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import and_
 from sqlalchemy.orm import joinedload
 
 from rosella.alerts.service import alert_coordinators, alert_users
 from rosella.audit import assign_values, record_audit_event
+from rosella.cover.pending_offers import withdraw_worker_offers
 from rosella.cover.unavailability import release_shifts
 from rosella.database import db
 from rosella.errors import InvalidInputError
 from rosella.live_updates import publish_change
 from rosella.local_time import format_date, get_local_date, get_range_bounds
 from rosella.models.alert import AlertKind
-from rosella.models.base import create_id
 from rosella.models.cover import CoverOffer, TimeOff, UnavailabilityReason
 from rosella.models.shift import Shift, ShiftStatus
 from rosella.models.user import Role, User
@@ -22,15 +21,12 @@ from rosella.permissions import (
     select_visible_time_off,
     select_visible_users,
 )
-from rosella.shifts.lifecycle import expire_offers
 from rosella.time_off.schemas import (
     CreatedTimeOffResponse,
     CreateTimeOffRequest,
     TimeOffRange,
     TimeOffResponse,
 )
-
-MAX_LISTED_TIME_OFF = 5000
 
 
 def get_worker(worker_id: str | None, user: User) -> User:
@@ -52,9 +48,7 @@ def list_time_off(worker_id: str | None, *, user: User, now: datetime) -> Sequen
     if worker_id:
         statement = statement.where(TimeOff.worker_id == get_worker(worker_id, user).id)
     return db.session.scalars(
-        statement.options(joinedload(TimeOff.worker))
-        .order_by(TimeOff.from_date, TimeOff.id)
-        .limit(MAX_LISTED_TIME_OFF)
+        statement.options(joinedload(TimeOff.worker)).order_by(TimeOff.from_date, TimeOff.id)
     ).all()
 
 
@@ -82,7 +76,7 @@ def find_identical_time_off(worker: User, body: CreateTimeOffRequest) -> TimeOff
 
 
 def insert_time_off(worker: User, body: CreateTimeOffRequest, *, actor: User, now: datetime) -> TimeOff:
-    time_off = TimeOff(id=create_id(), org_id=worker.org_id, note=body.note, created_at=now)
+    time_off = TimeOff(org_id=worker.org_id, note=body.note, created_at=now)
     changes = assign_values(
         time_off, {"worker_id": worker.id, "from_date": body.from_date, "to_date": body.to_date}
     )
@@ -93,15 +87,11 @@ def insert_time_off(worker: User, body: CreateTimeOffRequest, *, actor: User, no
     return time_off
 
 
-def expire_offers_during(time_off: TimeOff) -> None:
+def withdraw_offers_during(time_off: TimeOff, now: datetime) -> None:
     zone = time_off.worker.organisation.zone
     range_start, range_end = get_range_bounds(time_off.from_date, time_off.to_date, zone)
-    expire_offers(
-        and_(
-            CoverOffer.worker_id == time_off.worker_id,
-            CoverOffer.start >= range_start,
-            CoverOffer.start < range_end,
-        )
+    withdraw_worker_offers(
+        time_off.worker_id, CoverOffer.start >= range_start, CoverOffer.start < range_end, now=now
     )
 
 
@@ -131,7 +121,7 @@ def create_time_off(body: CreateTimeOffRequest, *, user: User, now: datetime) ->
         return build_created_response(identical_time_off, shift_count=0)
 
     time_off = insert_time_off(worker, body, actor=user, now=now)
-    expire_offers_during(time_off)
+    withdraw_offers_during(time_off, now)
     shifts = list_affected_shifts(worker, body, now)
     # Each person gets one alert, and releasing shifts writes its own.
     if shifts:

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from tests.cover.factories import create_offer
-from tests.factories import create_shift, create_user, parse_local_time
+from tests.factories import build_shift_body, create_shift, create_user, parse_local_time
 from tests.helpers import create_client, get_error, list_alert_kinds, set_time
 
 
@@ -132,3 +132,48 @@ def test_last_decline_alerts_coordinators_once(offer, other_offer, coordinator):
 @pytest.mark.parametrize("action", ["accept", "decline"])
 def test_another_workers_offer_is_not_found(worker_client, other_offer, action):
     assert worker_client.post(f"/offers/{other_offer.id}/{action}").status_code == 404
+
+
+def test_last_eligible_workers_decline_alerts_coordinators(
+    coordinator, coordinator_client, offer, other_offer
+):
+    coordinator_client.post("/shifts", json=build_shift_body(other_offer.worker))
+
+    decline_offer(offer)
+
+    assert list_alert_kinds(coordinator) == ["cover_declined"]
+
+
+def test_rostering_the_last_waiting_worker_elsewhere_alerts_coordinators(
+    coordinator, coordinator_client, offer
+):
+    coordinator_client.post("/shifts", json=build_shift_body(offer.worker))
+
+    assert list_alert_kinds(coordinator) == ["cover_declined"]
+
+
+def test_ineligible_workers_decline_gives_no_second_alert(coordinator, coordinator_client, offer):
+    coordinator_client.post("/shifts", json=build_shift_body(offer.worker))
+
+    decline_offer(offer)
+
+    assert list_alert_kinds(coordinator) == ["cover_declined"]
+
+
+@pytest.mark.parametrize(
+    "fields", [{"active": False}, {"role": "coordinator"}, {"screeningExpiryDate": "2027-03-07"}]
+)
+def test_edit_that_makes_the_last_waiting_worker_ineligible_alerts_coordinators(
+    coordinator, coordinator_client, offer, fields
+):
+    coordinator_client.patch(f"/users/{offer.worker_id}", json=fields)
+
+    assert list_alert_kinds(coordinator) == ["cover_declined"]
+
+
+def test_time_off_of_the_last_waiting_worker_alerts_coordinators(coordinator, coordinator_client, offer):
+    coordinator_client.post(
+        "/time-off", json={"workerId": offer.worker_id, "from": "2027-03-08", "to": "2027-03-08"}
+    )
+
+    assert list_alert_kinds(coordinator) == ["cover_declined"]

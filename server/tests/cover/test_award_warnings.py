@@ -1,12 +1,12 @@
 import pytest
 
-from rosella.cover.award_warnings import Visit, find_award_warnings
+from rosella.cover.award_warnings import find_award_warnings
 from tests.factories import SYDNEY, parse_local_time
 
 
 def build_visit(day, start, end):
     """`day` is a day of March 2027, in which the 8th is a Monday."""
-    return Visit(parse_local_time(f"2027-03-{day:02} {start}"), parse_local_time(f"2027-03-{day:02} {end}"))
+    return (parse_local_time(f"2027-03-{day:02} {start}"), parse_local_time(f"2027-03-{day:02} {end}"))
 
 
 def measure_warnings(visit, *other_visits):
@@ -67,6 +67,6 @@ def test_breach_on_another_day_is_not_reported():
 
 
 def test_hours_are_elapsed_time_when_daylight_saving_ends():
-    visit = Visit(parse_local_time("2027-04-03 21:00"), parse_local_time("2027-04-04 07:00"))
+    visit = (parse_local_time("2027-04-03 21:00"), parse_local_time("2027-04-04 07:00"))
 
     assert measure_warnings(visit) == {"daily_hours": 660}

@@ -4,7 +4,13 @@ from rosella.cover import board
 from rosella.models.cover import OfferStatus
 from rosella.models.shift import ShiftStatus
 from tests.cover.factories import create_offer
-from tests.factories import create_other_coordinator, create_shift, create_user, parse_local_time
+from tests.factories import (
+    build_shift_body,
+    create_other_coordinator,
+    create_shift,
+    create_user,
+    parse_local_time,
+)
 from tests.helpers import create_client, set_time
 
 
@@ -77,6 +83,35 @@ def test_decline_of_previous_times_is_not_counted(coordinator_client, worker, un
     uncovered_shift.start = parse_local_time("2027-03-08 10:00")
 
     assert list_board(coordinator_client)[0]["declinedOfferCount"] == 0
+
+
+def test_decline_from_before_the_shift_was_last_held_is_not_counted(
+    coordinator_client, worker, uncovered_shift
+):
+    create_offer(uncovered_shift, worker, OfferStatus.DECLINED)
+    path = f"/shifts/{uncovered_shift.id}"
+    coordinator_client.patch(path, json={"version": 1, "workerId": create_user().id})
+
+    coordinator_client.post(f"{path}/unavailable", json={"reason": "illness"})
+
+    assert list_board(coordinator_client)[0]["declinedOfferCount"] == 0
+
+
+def test_worker_with_a_conflict_is_not_counted_as_waiting(coordinator_client, worker, uncovered_shift):
+    create_offer(uncovered_shift, worker)
+
+    coordinator_client.post("/shifts", json=build_shift_body(worker))
+
+    assert list_board(coordinator_client)[0]["pendingOfferCount"] == 0
+
+
+def test_worker_is_waiting_again_once_the_conflict_is_cancelled(coordinator_client, worker, uncovered_shift):
+    create_offer(uncovered_shift, worker)
+    conflicting_shift_id = coordinator_client.post("/shifts", json=build_shift_body(worker)).json["id"]
+
+    coordinator_client.post(f"/shifts/{conflicting_shift_id}/cancel")
+
+    assert list_board(coordinator_client)[0]["pendingOfferCount"] == 1
 
 
 def test_count_includes_only_unended_shifts_needing_cover(coordinator_client):

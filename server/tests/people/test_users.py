@@ -1,10 +1,10 @@
 import pytest
 
-from rosella.models.cover import CoverOffer, OfferStatus
 from rosella.models.shift import ShiftStatus
 from rosella.models.user import Role
 from rosella.settings import get_settings
-from tests.factories import create_other_coordinator, create_shift, create_user, save_record
+from tests.cover.factories import create_offer
+from tests.factories import create_other_coordinator, create_shift, create_user
 from tests.helpers import get_error
 
 INVITE = {"name": "Noah Patel", "email": "noah@example.org", "role": "worker"}
@@ -88,16 +88,20 @@ def test_deactivation_unfills_only_future_shifts(coordinator_client, worker):
 
 
 def test_deactivation_expires_offers(coordinator_client, worker):
-    shift = create_shift()
-    offer = save_record(
-        CoverOffer(
-            org_id=shift.org_id, shift=shift, worker=worker, status=OfferStatus.PENDING, sent_at=shift.start
-        )
-    )
+    offer = create_offer(create_shift(), worker)
 
     coordinator_client.post(f"/users/{worker.id}/deactivate")
 
     assert offer.status == "expired"
+
+
+@pytest.mark.parametrize(("active", "expected_status"), [(True, "active"), (False, "deactivated")])
+def test_update_can_change_active(coordinator_client, active, expected_status):
+    user = create_user(active=not active)
+
+    response = coordinator_client.patch(f"/users/{user.id}", json={"active": active})
+
+    assert response.json["status"] == expected_status
 
 
 def test_session_stays_ended_after_reactivation(coordinator_client, worker, worker_client):
