@@ -41,6 +41,13 @@ class StaleVersionError(RuleError):
     code = "stale_version"
 
 
+class AlreadyCreatedError(RuleError):
+    code = "already_created"
+
+    def __init__(self, record_id: str) -> None:
+        super().__init__(f"id={record_id} is already stored with other values")
+
+
 class PayloadTooLargeError(ApiError):
     status_code = 413
     code = "payload_too_large"

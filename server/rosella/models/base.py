@@ -3,6 +3,7 @@
 import enum
 import secrets
 import time
+from collections.abc import Mapping
 from datetime import UTC, datetime
 
 from sqlalchemy import Dialect, Enum, ForeignKey, MetaData, String, TypeDecorator
@@ -56,6 +57,9 @@ class Record(Base):
     __abstract__ = True
 
     id: Mapped[str] = mapped_column(primary_key=True, default=create_id, sort_order=-2)
+
+    def has_values(self, values: Mapping[str, object]) -> bool:
+        return all(getattr(self, name) == value for name, value in values.items())
 
 
 class OrganisationRecord(Record):

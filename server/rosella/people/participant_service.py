@@ -22,6 +22,7 @@ from rosella.permissions import (
     select_visible_participants,
     select_visible_series,
 )
+from rosella.retries import find_retried_record
 from rosella.shifts.changes import ShiftChange
 from rosella.shifts.lifecycle import apply_changes
 from rosella.shifts.service import build_cancellation
@@ -50,9 +51,10 @@ def get_participant_detail(participant_id: str, *, user: User, now: datetime) ->
 
 
 def create_participant(body: CreateParticipantRequest, *, coordinator: User, now: datetime) -> Participant:
-    if body.id and db.session.get(Participant, body.id) is not None:
-        return get_or_404(select_visible_participants(coordinator, now), body.id)
-    participant = Participant(**body.model_dump(exclude_unset=True), org_id=coordinator.org_id)
+    values = body.model_dump(exclude_unset=True)
+    if participant := find_retried_record(select_visible_participants(coordinator, now), body.id, values):
+        return participant
+    participant = Participant(**values, org_id=coordinator.org_id)
     db.session.add(participant)
     db.session.flush()
     publish_change("participant", participant.id, org_id=participant.org_id)

@@ -33,20 +33,18 @@ class Selection:
     kept_count: int
 
 
-def select_following(series_id: str, from_shift_id: str, *, coordinator: User) -> Selection:
+def select_following(series_id: str, from_shift_id: str, *, coordinator: User, now: datetime) -> Selection:
+    """A later occurrence is kept if it has started, has ended with no worker, or was changed individually."""
     series = get_or_404(select_visible_series(coordinator), series_id)
     from_shift = get_or_404(
         select_visible_shifts(coordinator).where(Shift.series_id == series.id), from_shift_id
     )
-    following_shifts = [
-        shift
-        for shift in list_uncancelled_shifts(series, coordinator=coordinator)
-        if shift.start >= from_shift.start
-    ]
+    following_shifts = [shift for shift in list_uncancelled_shifts(series) if shift.start >= from_shift.start]
     shifts = [
         shift
         for shift in following_shifts
-        if shift.status in NOT_STARTED_STATUSES and (shift is from_shift or not shift.is_individually_changed)
+        if shift.status in NOT_STARTED_STATUSES
+        and (shift is from_shift or (shift.end > now and not shift.is_individually_changed))
     ]
     return Selection(series, from_shift, shifts, kept_count=len(following_shifts) - len(shifts))
 
@@ -108,7 +106,7 @@ def build_changes(
 def update_following(
     series_id: str, body: UpdateSeriesRequest, *, coordinator: User, now: datetime
 ) -> SeriesChangeResponse:
-    selection = select_following(series_id, body.from_shift_id, coordinator=coordinator)
+    selection = select_following(series_id, body.from_shift_id, coordinator=coordinator, now=now)
     values = read_changed_values(selection.from_shift, body, coordinator=coordinator, now=now)
     plans = plan_update(selection, values, coordinator=coordinator)
     assign_values(
@@ -121,7 +119,7 @@ def update_following(
 def cancel_following(
     series_id: str, body: CancelSeriesRequest, *, coordinator: User, now: datetime
 ) -> SeriesChangeResponse:
-    selection = select_following(series_id, body.from_shift_id, coordinator=coordinator)
+    selection = select_following(series_id, body.from_shift_id, coordinator=coordinator, now=now)
     series = selection.series
     last_date = get_local_date(selection.from_shift.start, series.organisation.zone) - timedelta(days=1)
     series.until_date = min(series.until_date, last_date)

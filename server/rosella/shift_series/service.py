@@ -1,17 +1,20 @@
 """Creates and extends a series."""
 
-import hashlib
 from collections.abc import Sequence
 from datetime import date, datetime
+from typing import Any
 
-from rosella.audit import assign_values
+from sqlalchemy import select
+
 from rosella.database import db
+from rosella.errors import AlreadyCreatedError
 from rosella.local_time import get_local_date
 from rosella.models.base import create_id
 from rosella.models.shift import Shift, ShiftStatus
 from rosella.models.shift_series import ShiftSeries
 from rosella.models.user import User
-from rosella.permissions import get_or_404, select_visible_series, select_visible_shifts
+from rosella.permissions import get_or_404, select_visible_series
+from rosella.retries import find_retried_record
 from rosella.shift_series import planning, recurrence
 from rosella.shift_series.deadlines import schedule_ending_alert
 from rosella.shift_series.planning import PlannedShift
@@ -28,11 +31,10 @@ from rosella.shifts.service import build_creation_changes, find_worker, validate
 TEMPLATE_ATTRIBUTES = ("participant_id", "address", "notes", "lat", "lng")
 
 
-def list_uncancelled_shifts(series: ShiftSeries, *, coordinator: User) -> Sequence[Shift]:
-    statement = select_visible_shifts(coordinator).where(
-        Shift.series_id == series.id, Shift.status != ShiftStatus.CANCELLED
-    )
-    return db.session.scalars(statement).all()
+def list_uncancelled_shifts(series: ShiftSeries) -> Sequence[Shift]:
+    """The caller has checked that its user may see `series`."""
+    statement = select(Shift).where(Shift.series_id == series.id, Shift.status != ShiftStatus.CANCELLED)
+    return db.session.scalars(statement.order_by(Shift.start)).all()
 
 
 def list_series_dates(series: ShiftSeries) -> list[date]:
@@ -41,27 +43,25 @@ def list_series_dates(series: ShiftSeries) -> list[date]:
     )
 
 
-def build_series(body: PreviewSeriesRequest, *, coordinator: User) -> ShiftSeries:
-    """Return a validated series that is not in the session and has no template values yet."""
+def read_rule_values(body: PreviewSeriesRequest, *, coordinator: User) -> dict[str, Any]:
+    """Validate the recurrence rule, and return its values for a `ShiftSeries`."""
     zone = coordinator.organisation.zone
     first_date = get_local_date(body.start, zone)
     recurrence.validate_until_date(body.until_date, earliest_date=first_date, base_date=first_date)
     start_time, end_time = recurrence.get_local_times(body.start, body.end, zone)
-    series = ShiftSeries(
-        org_id=coordinator.org_id,
-        first_date=first_date,
-        until_date=body.until_date,
-        interval_weeks=body.interval_weeks,
-        weekdays=sorted(set(body.weekdays)),
-        start_time=start_time,
-        end_time=end_time,
-        worker_id=body.worker_id,
-    )
-    if not list_series_dates(series):
+    if not recurrence.list_occurrence_dates(first_date, body.until_date, body.interval_weeks, body.weekdays):
         raise recurrence.InvalidUntilDateError(
             {"untilDate": f"no chosen weekday falls from {first_date} to untilDate={body.until_date}"}
         )
-    return series
+    return {
+        "first_date": first_date,
+        "until_date": body.until_date,
+        "interval_weeks": body.interval_weeks,
+        "weekdays": sorted(set(body.weekdays)),
+        "start_time": start_time,
+        "end_time": end_time,
+        "worker_id": body.worker_id,
+    }
 
 
 def plan_shifts(series: ShiftSeries, dates: list[date], *, coordinator: User) -> list[PlannedShift]:
@@ -94,30 +94,37 @@ def add_shifts(series: ShiftSeries, plans: list[PlannedShift], *, coordinator: U
 
 
 def preview_series(body: PreviewSeriesRequest, *, coordinator: User) -> SeriesPreviewResponse:
-    series = build_series(body, coordinator=coordinator)
+    series = ShiftSeries(**read_rule_values(body, coordinator=coordinator))
     return planning.build_preview_response(
         plan_shifts(series, list_series_dates(series), coordinator=coordinator)
     )
 
 
-def derive_series_id(body: CreateSeriesRequest, coordinator: User, now: datetime) -> str:
-    """Give a request without an id the same id whenever this coordinator repeats it on one day."""
-    today = get_local_date(now, coordinator.organisation.zone)
-    return hashlib.sha256(f"{coordinator.id}{today}{body.model_dump_json()}".encode()).hexdigest()
+def find_retried_series(
+    series_id: str | None, values: dict[str, Any], *, coordinator: User
+) -> ShiftSeries | None:
+    """Without `series_id`, a request is a retry if a stored series has the same `values`."""
+    scope = select_visible_series(coordinator)
+    if series_id is None:
+        stored_series = db.session.scalars(scope.filter_by(participant_id=values["participant_id"])).all()
+        return next((series for series in stored_series if series.has_values(values)), None)
+    # One form creates a shift or a series, under one id.
+    if db.session.get(Shift, series_id):
+        raise AlreadyCreatedError(series_id)
+    return find_retried_record(scope, series_id, values)
 
 
 def create_series(body: CreateSeriesRequest, *, coordinator: User, now: datetime) -> SeriesChangeResponse:
-    series_id = body.id or derive_series_id(body, coordinator, now)
-    if db.session.get(ShiftSeries, series_id):
-        series = get_or_404(select_visible_series(coordinator), series_id)
-        return planning.build_count_response(
-            series, len(list_uncancelled_shifts(series, coordinator=coordinator))
-        )
+    values = read_rule_values(body, coordinator=coordinator) | body.model_dump(
+        include=set(TEMPLATE_ATTRIBUTES)
+    )
+    if series := find_retried_series(body.id, values, coordinator=coordinator):
+        shifts = list_uncancelled_shifts(series)
+        return planning.build_count_response(series, len(shifts))
 
     validate_participant(body.participant_id, coordinator=coordinator, now=now)
-    series = build_series(body, coordinator=coordinator)
+    series = ShiftSeries(**values, id=body.id or create_id(), org_id=coordinator.org_id)
     plans = plan_shifts(series, list_series_dates(series), coordinator=coordinator)
-    assign_values(series, {**body.model_dump(include=set(TEMPLATE_ATTRIBUTES)), "id": series_id})
     db.session.add(series)
     add_shifts(series, plans, coordinator=coordinator, now=now)
     return planning.build_change_response(series, plans)
@@ -137,10 +144,7 @@ def extend_series(
 
     series.until_date = until_date
     # A cancellation shortens the series, but keeps individually changed occurrences after its end.
-    occupied_dates = {
-        get_local_date(shift.start, zone)
-        for shift in list_uncancelled_shifts(series, coordinator=coordinator)
-    }
+    occupied_dates = {get_local_date(shift.start, zone) for shift in list_uncancelled_shifts(series)}
     dates = [
         local_date
         for local_date in list_series_dates(series)

@@ -5,9 +5,10 @@ from typing import Any
 
 from rosella.cover.eligibility import Assignment, validate_eligibility
 from rosella.database import db
-from rosella.errors import RuleError, validate_version
+from rosella.errors import AlreadyCreatedError, RuleError, validate_version
 from rosella.models.base import create_id
 from rosella.models.shift import CancellationRequester, Shift, ShiftStatus
+from rosella.models.shift_series import ShiftSeries
 from rosella.models.user import User
 from rosella.permissions import (
     get_or_404,
@@ -15,6 +16,7 @@ from rosella.permissions import (
     select_visible_shifts,
     select_visible_users,
 )
+from rosella.retries import find_retried_record
 from rosella.shifts.changes import ShiftChange
 from rosella.shifts.lifecycle import apply_changes
 from rosella.shifts.schemas import CreateShiftRequest, UpdateShiftRequest
@@ -56,8 +58,11 @@ def build_creation_changes(
 
 
 def create_shift(body: CreateShiftRequest, *, coordinator: User, now: datetime) -> Shift:
-    if body.id and db.session.get(Shift, body.id):
-        return get_shift(body.id, user=coordinator)
+    if shift := find_retried_record(select_visible_shifts(coordinator), body.id, body.model_dump()):
+        return shift
+    # One form creates a shift or a series, under one id.
+    if body.id and db.session.get(ShiftSeries, body.id):
+        raise AlreadyCreatedError(body.id)
     validate_shift_times(body.start, body.end)
     validate_participant(body.participant_id, coordinator=coordinator, now=now)
     if worker := find_worker(body.worker_id, coordinator=coordinator):

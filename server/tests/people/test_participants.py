@@ -2,6 +2,7 @@ import pytest
 
 from rosella.models.shift import ShiftStatus
 from tests.factories import create_participant, create_shift
+from tests.helpers import get_error
 
 BODY = {"name": "Grace Okafor", "address": "8 Wattle Ave", "supportSummary": "Walks with a frame."}
 
@@ -13,10 +14,18 @@ def test_ndis_number_is_stored_without_spaces(coordinator_client):
 
 
 @pytest.mark.parametrize(
-    "fields", [{"ndisNumber": "43012345"}, {"lat": -33.8}, {"lat": 91, "lng": 0}, {"name": None}]
+    ("fields", "expected_names"),
+    [
+        ({"ndisNumber": "43012345"}, ["ndisNumber"]),
+        ({"lat": -33.8}, ["lat", "lng"]),
+        ({"lat": 91, "lng": 0}, ["lat"]),
+        ({"name": None}, ["name"]),
+    ],
 )
-def test_invalid_participant_is_refused(coordinator_client, fields):
-    assert coordinator_client.post("/participants", json=BODY | fields).status_code == 422
+def test_invalid_field_is_named(coordinator_client, fields, expected_names):
+    response = coordinator_client.post("/participants", json=BODY | fields)
+
+    assert (response.status_code, list(response.json["details"]["fields"])) == (422, expected_names)
 
 
 def test_retry_with_the_same_id_creates_no_duplicate(coordinator_client):
@@ -24,6 +33,12 @@ def test_retry_with_the_same_id_creates_no_duplicate(coordinator_client):
         coordinator_client.post("/participants", json={**BODY, "id": "participant-1"})
 
     assert len(coordinator_client.get("/participants").json["items"]) == 1
+
+
+def test_same_id_with_other_values_is_refused(coordinator_client, participant):
+    response = coordinator_client.post("/participants", json={**BODY, "id": participant.id})
+
+    assert get_error(response) == (409, "already_created")
 
 
 def test_worker_never_sees_the_ndis_number(worker, worker_client):

@@ -92,6 +92,25 @@ def test_retry_creates_no_second_series(coordinator_client, worker, fields):
     assert len(create_series(coordinator_client, worker, **fields)) == 4
 
 
+def test_cancelled_series_can_be_created_again(coordinator_client):
+    shift = create_series(coordinator_client)[0]
+    coordinator_client.post(f"/shift-series/{shift.series_id}/cancel", json={"fromShiftId": shift.id})
+
+    assert coordinator_client.post("/shift-series", json=build_series_body()).json["shiftCount"] == 4
+
+
+@pytest.mark.parametrize(
+    ("first_path", "second_path"),
+    [("/shift-series", "/shift-series"), ("/shift-series", "/shifts"), ("/shifts", "/shift-series")],
+)
+def test_same_id_with_other_values_is_refused(coordinator_client, first_path, second_path):
+    coordinator_client.post(first_path, json=build_series_body(id="form-1"))
+
+    response = coordinator_client.post(second_path, json=build_series_body(id="form-1", notes="Pool"))
+
+    assert get_error(response) == (409, "already_created")
+
+
 @pytest.mark.parametrize(
     "fields",
     [{"untilDate": "2028-03-09"}, {"untilDate": "2027-03-07"}, {"untilDate": "2027-03-09", "weekdays": [5]}],

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories import create_shift, create_user, parse_local_time
-from tests.helpers import get_error, list_alert_kinds, post_clock_event
+from tests.helpers import get_error, list_alert_kinds, post_clock_event, set_time
 from tests.shift_series.helpers import create_series, format_local_times, list_occurrences
 
 
@@ -40,6 +40,15 @@ def test_started_occurrence_is_kept(coordinator_client, worker_client, shifts):
     response = update_following(coordinator_client, shifts[0], notes="Library")
 
     assert (response.json["shiftCount"], response.json["keptCount"]) == (3, 1)
+
+
+def test_later_occurrence_that_ended_with_no_worker_is_kept(coordinator_client, worker):
+    shifts = create_series(coordinator_client)
+    set_time("2027-03-15 13:00")
+
+    update_following(coordinator_client, shifts[0], workerId=worker.id)
+
+    assert [shift.status for shift in shifts[1:]] == ["unfilled", "scheduled", "scheduled"]
 
 
 def test_reassignment_gives_each_worker_one_alert(coordinator_client, worker, shifts):
