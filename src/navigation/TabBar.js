@@ -10,7 +10,7 @@ import { RADIUS, SIZE, SPACING } from '../constants/theme';
 // iOS has no tab trait, so VoiceOver would read the tab role as plain text.
 export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
-/** The bottom tab bar. `tabs` holds the `tab` definition of each route in `state`, in the same order. */
+/** The bottom tab bar. `tabs` holds the definition of each route in `state`, in the same order. */
 export function TabBar({ tabs, state, navigation, insets }) {
   const { colors } = useTheme();
   const barStyle = {
@@ -40,7 +40,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
   );
 }
 
-function TabButton({ tab: { label, icon, focusedIcon, useBadgeCount = () => 0 }, isSelected, onPress }) {
+function TabButton({ tab: { name, icon, useBadgeCount = () => 0 }, isSelected, onPress }) {
   const badgeCount = useBadgeCount();
   const tone = isSelected ? 'primary' : 'secondary';
 
@@ -48,15 +48,15 @@ function TabButton({ tab: { label, icon, focusedIcon, useBadgeCount = () => 0 },
     <Touchable
       role={TAB_ROLE}
       aria-selected={isSelected}
-      aria-label={badgeCount ? `${label}, ${badgeCount} to check` : label}
+      aria-label={badgeCount ? `${name}, ${badgeCount} to check` : name}
       // Five fully scaled labels do not fit. As in a system tab bar, a long press magnifies one on iOS.
       accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={label}
+      accessibilityLargeContentTitle={name}
       onPress={onPress}
       style={styles.button}
     >
       <View>
-        <Icon name={isSelected ? focusedIcon : icon} size={24} tone={tone} />
+        <Icon name={isSelected ? icon : `${icon}-outline`} size={24} tone={tone} />
         <Badge count={badgeCount} style={styles.badge} />
       </View>
       <Text
@@ -66,7 +66,7 @@ function TabButton({ tab: { label, icon, focusedIcon, useBadgeCount = () => 0 },
         maxFontSizeMultiplier={1.15}
         style={styles.label}
       >
-        {label}
+        {name}
       </Text>
     </Touchable>
   );

@@ -46,7 +46,8 @@ const ACTION_CREATORS = {
     timesheet_corrected: openTimesheetEntry,
     correction_declined: openTimesheetEntry,
     incident_status_changed: openIncident,
-    screening_expiring: selectTab('More'),
+    // The alert's text holds the expiry date, which no worker screen shows.
+    screening_expiring: selectTab('Alerts'),
     time_off_recorded: openTimeOff,
   },
 };
