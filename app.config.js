@@ -78,9 +78,6 @@ function readBuildSettings(environment) {
 
 module.exports = function createAppConfig() {
   const settings = readBuildSettings(process.env);
-  // Firebase's plugins stop a build that lacks its Google services file, which a release must have.
-  const hasCrashlytics =
-    settings.isRelease || Boolean(settings.androidGoogleServicesFile ?? settings.iosGoogleServicesFile);
 
   return {
     name: settings.name,
@@ -113,12 +110,14 @@ module.exports = function createAppConfig() {
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
+      './plugins/withoutPushEntitlement',
       ...DEVICE_PLUGINS,
       ['expo-dev-client', { addGeneratedScheme: !settings.isRelease }],
       './plugins/withDocumentsExcludedFromBackup',
       // Firebase's Swift package supports only dynamic linkage.
       ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-      ...(hasCrashlytics ? CRASHLYTICS_PLUGINS : []),
+      // These stop a build that lacks its Google services file. The dev entry does not use Firebase.
+      ...(settings.isRelease ? CRASHLYTICS_PLUGINS : []),
     ],
     extra: { apiUrl: settings.apiUrl },
   };

@@ -34,6 +34,17 @@ describe('build profiles', () => {
     );
   });
 
+  test.each([
+    ['development', ['@react-native-firebase/app', '@react-native-firebase/crashlytics']],
+    ['production', []],
+  ])('%s excludes %j from autolinking', (profileName, expectedNames) => {
+    jest.replaceProperty(process, 'env', { ...PRODUCTION_ENVIRONMENT, ROSELLA_BUILD_PROFILE: profileName });
+
+    jest.isolateModules(() => {
+      expect(Object.keys(require('../../react-native.config').dependencies)).toEqual(expectedNames);
+    });
+  });
+
   test('the app receives the API address without a trailing slash', () => {
     const config = createConfigWithEnvironment({
       ...PRODUCTION_ENVIRONMENT,
@@ -46,6 +57,7 @@ describe('build profiles', () => {
 
 describe('introspected production config', () => {
   let infoPlist;
+  let entitlements;
   let androidManifest;
 
   beforeAll(() => {
@@ -60,6 +72,7 @@ describe('introspected production config', () => {
     );
     const { ios, android } = JSON.parse(stdout)._internal.modResults;
     infoPlist = ios.infoPlist;
+    entitlements = ios.entitlements;
     androidManifest = android.manifest.manifest;
   });
 
@@ -77,6 +90,10 @@ describe('introspected production config', () => {
 
   test("no iOS purpose string is a library's default", () => {
     expect(listPurposeKeys().filter((key) => !infoPlist[key].startsWith('Rosella '))).toEqual([]);
+  });
+
+  test('iOS has no push entitlement', () => {
+    expect(entitlements).toEqual({});
   });
 
   test('iOS refuses plain HTTP', () => {
