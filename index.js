@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
 import { App } from './src/App';
+import { RedactionBoundary } from './src/components/errors/RedactionBoundary';
 import { createPhoneServices } from './src/services/createPhoneServices';
 import { createCrashReporter } from './src/services/device/crashReporter';
 import { createPushGateway } from './src/services/device/pushGateway';
@@ -17,7 +18,11 @@ const services = {
 };
 
 function ProductionApp() {
-  return <App services={services} />;
+  return (
+    <RedactionBoundary>
+      <App services={services} />
+    </RedactionBoundary>
+  );
 }
 
 registerRootComponent(ProductionApp);

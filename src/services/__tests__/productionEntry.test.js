@@ -1,9 +1,14 @@
+import { render } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 
 import '../../../index';
 import { createFakeDeviceServices } from '../../../dev/standIns/fakes/createFakeDeviceServices';
 
-jest.mock('../../App', () => ({ App: () => null }));
+jest.mock('../../App', () => ({
+  App() {
+    throw new TypeError('Oliver had a seizure');
+  },
+}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: 'https://rosella.test' } } }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
@@ -17,11 +22,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 const [ProductionApp] = registerRootComponent.mock.lastCall;
-const { services } = ProductionApp().props;
+const { services } = ProductionApp().props.children.props;
 const fakeServices = createFakeDeviceServices();
 
 test('sends requests to the configured API address', () => {
   expect(services.httpClient.defaults.baseURL).toBe('https://rosella.test');
+});
+
+test('crashes with only the type of an uncaught render error', () => {
+  expect(() => render(<ProductionApp />)).toThrow(/^TypeError$/);
 });
 
 test('provides every service that the screen tests fake', () => {
