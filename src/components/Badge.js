@@ -15,7 +15,7 @@ export function Badge({ count, style }) {
 
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: colors.badge }, style]}>
-      <Text variant="captionStrong" color={colors.onBadge} maxFontSizeMultiplier={1.2}>
+      <Text variant="captionStrong" color={colors.onBadge} maxFontSizeMultiplier={1.2} style={styles.count}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>
@@ -32,4 +32,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     pointerEvents: 'none',
   },
+  // Android scales lineHeight beyond maxFontSizeMultiplier.
+  count: { lineHeight: undefined },
 });

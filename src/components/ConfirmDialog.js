@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { Button } from './Button';
@@ -40,12 +41,17 @@ export function ConfirmDialog({
   children,
 }) {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   if (!visible) {
     return null;
   }
 
   return (
-    <Overlay label={title} onDismiss={onDismiss} style={styles.overlay}>
+    <Overlay
+      label={title}
+      onDismiss={onDismiss}
+      style={[styles.overlay, { marginTop: insets.top, marginBottom: insets.bottom }]}
+    >
       <FadeIn style={[styles.dialog, { backgroundColor: colors.surface }]}>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="screenTitle">
@@ -85,7 +91,7 @@ export function DiscardDialog(dialogProps) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxxl },
+  overlay: { justifyContent: 'center', padding: SPACING.xl },
   dialog: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 400, borderRadius: RADIUS.sheet },
   content: { gap: SPACING.md, padding: SPACING.xl },
   actions: { justifyContent: 'flex-end', marginTop: SPACING.sm },

@@ -1,9 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { getForegroundColor, RADIUS, SPACING, TYPOGRAPHY } from '../constants/theme';
+import { getForegroundColor, MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '../constants/theme';
 import { FieldMessage } from './FieldMessage';
 import { Text } from './Text';
+
+/** Returns the `accessibilityHint` of a field. React Native ignores `aria-required` and `aria-invalid`. */
+export function getAccessibilityHint({ required, error, hint }) {
+  return [required && 'Required.', error || hint].filter(Boolean).join(' ');
+}
 
 /**
  * The outline, notched label and message that text and picker fields share.
@@ -11,7 +16,7 @@ import { Text } from './Text';
  */
 export function FieldFrame({ label, required, focused, disabled, error, hint, counter, children }) {
   const theme = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const focusTone = focused ? 'primary' : null;
   const highlightTone = error ? 'danger' : focusTone;
   const outlineStyle = highlightTone
@@ -22,7 +27,8 @@ export function FieldFrame({ label, required, focused, disabled, error, hint, co
 
   return (
     <View style={styles.field}>
-      <View aria-hidden style={[styles.label, surfaceStyle, notchStyle]}>
+      {/* Only VoiceOver skips the label. TalkBack reads a filled input's text without its name. */}
+      <View accessibilityElementsHidden style={[styles.label, surfaceStyle, notchStyle]}>
         <Text variant="caption" tone={highlightTone ?? 'secondary'}>
           {required ? `${label} *` : label}
         </Text>

@@ -4,26 +4,24 @@ import { useTheme } from 'react-native-paper';
 import { getForegroundColor } from '../constants/theme';
 
 /**
- * A MaterialCommunityIcons glyph, hidden from screen readers unless it has a `label`.
+ * A MaterialCommunityIcons glyph, hidden from screen readers.
  *
  * @param {object} props
  * @param {string} props.name
  * @param {number} [props.size]
  * @param {import('../constants/theme').ForegroundTone} [props.tone]
  * @param {string} [props.color] A theme colour that overrides `tone`.
- * @param {string} [props.label]
  */
-export function Icon({ name, size = 20, tone = 'secondary', color, label, style }) {
+export function Icon({ name, size = 20, tone = 'secondary', color, style }) {
   const theme = useTheme();
-  const accessibilityProps = label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true };
 
   return (
     <MaterialCommunityIcons
+      aria-hidden
       name={name}
       size={size}
       color={color ?? getForegroundColor(theme, tone)}
       style={style}
-      {...accessibilityProps}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { FadeIn } from './FadeIn';
@@ -38,6 +39,7 @@ export function Overlay(props) {
 
 function OverlayLayer({ label, onDismiss, style, children }) {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const { openIds, setOpenIds } = useContext(OverlayContext);
   const hideSnackbar = useHideSnackbar();
   const id = useId();
@@ -72,9 +74,14 @@ function OverlayLayer({ label, onDismiss, style, children }) {
         style={styles.layer}
       >
         <FadeIn distance={0} style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.fill} />
+          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.fill} />
         </FadeIn>
-        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        {/* The content pads the bottom inset, which the keyboard covers. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.content}
+        >
           <View style={[styles.content, style]}>{children}</View>
         </KeyboardAvoidingView>
       </View>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SIZE, SPACING } from '../constants/theme';
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, getAccessibilityHint } from './FieldFrame';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -38,6 +38,7 @@ export function PickerInput({
       <Row style={styles.row}>
         <Touchable
           aria-label={`${label}, ${shownText}`}
+          accessibilityHint={getAccessibilityHint(frameProps)}
           onPress={onPress}
           disabled={disabled}
           style={styles.button}

@@ -1,11 +1,12 @@
 import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACING } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { FadeIn } from './FadeIn';
+import { FormScrollView } from './FormScrollView';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -68,15 +69,13 @@ export function Screen({
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         <FadeIn style={styles.fill}>
           {scrollable ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
               style={styles.fill}
               contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <BottomPaddingContext.Provider value={paddingBottom}>
               <View style={[styles.fill, contentStyle]}>{children}</View>

@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { FONT_FAMILY, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../constants/theme';
+import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../constants/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -21,6 +21,7 @@ export function SearchField({ label, value, onChangeText, style, ...inputProps }
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}

@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { FadeIn } from './FadeIn';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
@@ -42,14 +43,16 @@ export function Sheet({ visible, onDismiss, title, subtitle, footer, scrollable 
             <Text role="heading" aria-level={2} variant="screenTitle" maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
-            {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
+            {subtitle ? (
+              <Text tone="secondary" maxFontSizeMultiplier={1.5}>
+                {subtitle}
+              </Text>
+            ) : null}
           </View>
           <IconButton icon="close" label="Close" tone="secondary" onPress={onDismiss} />
         </Row>
         {scrollable ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

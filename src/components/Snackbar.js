@@ -1,8 +1,9 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { RADIUS, SIZE, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '../constants/theme';
+import { announceMessage } from '../services/device/screenReader';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 10000;
@@ -18,7 +19,7 @@ export function SnackbarProvider({ children }) {
   const [snackbar, setSnackbar] = useState(null);
 
   const showSnackbar = useCallback((message, action) => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
     setSnackbar((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
   }, []);
 
@@ -43,6 +44,7 @@ export function SnackbarProvider({ children }) {
           accessibilityLiveRegion="none"
           action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
           duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onDismiss={dismissSnackbar}
           pointerEvents={snackbar.action ? 'auto' : 'none'}
           style={styles.snackbar}

@@ -23,7 +23,8 @@ export function SwitchRow({ label, hint, value, onChange, disabled, style }) {
           </Text>
         ) : null}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
+      {/* Unlike View and Pressable, the native Switch ignores `aria-label`. */}
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} disabled={disabled} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text as PaperText, useTheme } from 'react-native-paper';
 
-import { getForegroundColor } from '../constants/theme';
+import { getForegroundColor, MAX_FONT_SCALE } from '../constants/theme';
 
 /**
  * Themed text. Other props go to React Native's Text.
@@ -20,6 +20,7 @@ export function Text({ variant = 'body', tone = 'default', color, tabular, cente
   return (
     <PaperText
       variant={variant}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[colorStyle, tabular && styles.tabular, centered && styles.centered, style]}
       {...textProps}
     />

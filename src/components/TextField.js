@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { FONT_FAMILY, SIZE, SPACING, TYPOGRAPHY } from '../constants/theme';
+import { FONT_FAMILY, MAX_FONT_SCALE, SIZE, SPACING, TYPOGRAPHY } from '../constants/theme';
 import { countCodePoints } from '../utils/text';
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, getAccessibilityHint } from './FieldFrame';
 import { Icon } from './Icon';
 
 /**
@@ -46,6 +46,7 @@ export function TextField({
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const text = value ?? '';
+  const error = fieldState.error?.message;
   const multilineStyle = {
     minHeight: minLineCount * TYPOGRAPHY.bodyLarge.lineHeight + 2 * SPACING.lg,
     textAlignVertical: 'top',
@@ -67,7 +68,7 @@ export function TextField({
       required={required}
       focused={isFocused}
       disabled={inputProps.readOnly}
-      error={fieldState.error?.message}
+      error={error}
       hint={hint}
       counter={characterLimit && { count: countCodePoints(text), limit: characterLimit }}
     >
@@ -78,12 +79,15 @@ export function TextField({
           aria-label={label}
           aria-required={required}
           aria-invalid={fieldState.invalid}
-          accessibilityHint={fieldState.error?.message ?? hint}
+          accessibilityHint={getAccessibilityHint({ required, error, hint })}
           value={text}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           multiline={multiline}
+          // The input grows with its text. iOS then keeps the caret visible by scrolling the enclosing view.
+          scrollEnabled={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={dark ? 'dark' : 'light'}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}

@@ -6,6 +6,9 @@ export const RADIUS = { input: 8, card: 12, featured: 16, sheet: 24, round: 999 
 export const SIZE = { touchTarget: 44, button: 48, input: 54, fab: 56, clockButton: 128, clockRing: 152 };
 export const MOTION_DURATION_MS = 150;
 
+// iOS offers up to 357%, at which a form's header and footer would leave no room for its fields.
+export const MAX_FONT_SCALE = 2;
+
 export const FONT_FAMILY = {
   regular: 'Figtree_400Regular',
   medium: 'Figtree_500Medium',

@@ -78,6 +78,15 @@ describe('IosPickerDialog', () => {
     expect(selectTimeAndPress('OK').onConfirm).toHaveBeenCalledWith('02:30');
   });
 
+  test('OK confirms the minimum date that is shown for an earlier value', () => {
+    const props = { ...buildProps(), mode: 'date', value: '2027-03-01', minimumDate: '2027-03-08' };
+    render(<IosPickerDialog {...props} />);
+
+    fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+
+    expect(props.onConfirm).toHaveBeenCalledWith('2027-03-08');
+  });
+
   test('Cancel discards the selected time', () => {
     const { onConfirm, onDismiss } = selectTimeAndPress('Cancel');
 

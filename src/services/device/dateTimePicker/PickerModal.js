@@ -11,8 +11,14 @@ export function PickerModal({ title, onConfirm, onDismiss, children }) {
 
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onDismiss}>
-      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-        <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={onDismiss} />
+      <View onAccessibilityEscape={onDismiss} style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          style={styles.dismissArea}
+          onPress={onDismiss}
+        />
         <View style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}>
           <View style={styles.toolbar}>
             <Button contentStyle={styles.button} onPress={onDismiss}>
