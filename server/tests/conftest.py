@@ -13,30 +13,47 @@ from dev.settings import build_dev_settings
 from rosella.app import create_app
 from rosella.database import db
 from rosella.models.user import Role
-from tests.factories import create_organisation, create_participant, create_user, parse_local_time
-from tests.helpers import IsolatedClient, create_client
+from rosella.rate_limits import limiter
+from rosella.settings import get_settings
+from tests.factories import create_organisation, create_participant, create_user
+from tests.helpers import IsolatedClient, create_client, set_time
 
 
 @pytest.fixture(scope="session")
-def migrated_database_path(tmp_path_factory):
-    settings = build_dev_settings(tmp_path_factory.mktemp("migrated"))
-    with create_app(settings).app_context():
-        upgrade()
-        db.engine.dispose()
-    return settings.database_path
+def data_directory(tmp_path_factory):
+    return tmp_path_factory.mktemp("data")
 
 
-@pytest.fixture
-def app(migrated_database_path, tmp_path):
-    settings = build_dev_settings(tmp_path / "data")
-    shutil.copy(migrated_database_path, settings.database_path)
-    app = create_app(settings, clock=AdjustableClock(parse_local_time("2027-03-08 08:00")))
+@pytest.fixture(scope="session")
+def shared_app(data_directory):
+    """One app serves every test, because compiling its routes and SQL costs more than most tests."""
+    app = create_app(build_dev_settings(data_directory), clock=AdjustableClock())
     app.testing = True
     app.test_client_class = IsolatedClient
     app.extensions["mail"].suppress = True
-    app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
-    with app.app_context():
-        yield app
+    return app
+
+
+@pytest.fixture(scope="session")
+def migrated_database(shared_app):
+    with shared_app.app_context():
+        upgrade()
+        db.engine.dispose()
+        return get_settings().database_path.read_bytes()
+
+
+@pytest.fixture
+def app(shared_app, data_directory, migrated_database):
+    shutil.rmtree(data_directory)
+    settings = shared_app.extensions["settings"] = build_dev_settings(data_directory)
+    settings.database_path.write_bytes(migrated_database)
+    celery = shared_app.extensions["celery"]
+    celery.set_current()
+    celery.conf.update(task_always_eager=True, task_eager_propagates=True)
+    limiter.reset()
+    with shared_app.app_context():
+        set_time("2027-03-08 08:00")
+        yield shared_app
         db.session.remove()
         db.engine.dispose()
 

@@ -75,7 +75,9 @@ def create_shift(coordinator, worker=None, **options):
 
 class RecordingSocket(socketio.Client):
     def __init__(self, **options):
-        super().__init__(reconnection=False, request_timeout=WAIT_TIMEOUT_SECONDS, **options)
+        super().__init__(
+            reconnection=False, handle_sigint=False, request_timeout=WAIT_TIMEOUT_SECONDS, **options
+        )
         self.received_ids = []
         self.on("change", lambda change: self.received_ids.append(change["id"]))
 
