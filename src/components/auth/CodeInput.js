@@ -6,7 +6,10 @@ import { FieldMessage, Text } from '..';
 import { RADIUS, SIZE, SPACING } from '../../constants/theme';
 import { CODE_LENGTH, extractCode } from '../../utils/signInCode';
 
-/** One box for each digit, drawn over a single TextInput so that paste, autofill and screen readers work. */
+/**
+ * One box for each digit, drawn over a single TextInput so that paste, autofill and screen readers work.
+ * The boxes cover its caret, because `caretHidden` can also suppress the Paste menu.
+ */
 export function CodeInput({ code, onChangeCode, onSubmit, error }) {
   const { colors, dark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -30,7 +33,6 @@ export function CodeInput({ code, onChangeCode, onSubmit, error }) {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus
-          caretHidden
           autoComplete="one-time-code"
           inputMode="numeric"
           keyboardAppearance={dark ? 'dark' : 'light'}
