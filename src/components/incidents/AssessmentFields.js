@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { ChoiceField, SectionTitle } from '..';
+import { ChoiceField, SectionTitle, Text } from '..';
 import { listOptions, REPORTABLE_CATEGORY_DISPLAY } from '../../constants/labels/incidents';
 
 const CATEGORY_OPTIONS = listOptions(REPORTABLE_CATEGORY_DISPLAY);
@@ -16,14 +17,23 @@ export function AssessmentFields({ form }) {
 
   return (
     <>
-      <SectionTitle title="Is this reportable?" trailing="Allegations count" />
+      <View>
+        <SectionTitle title="Is this reportable?" />
+        <Text tone="secondary">
+          Registered providers must report these when they’re connected with their supports. Allegations
+          count.
+        </Text>
+      </View>
       <ChoiceField
         labelHidden
         control={control}
         name="reportableCategory"
         label="Is this reportable?"
         options={CATEGORY_OPTIONS}
-        hint={REPORTABLE_CATEGORY_DISPLAY[category]?.hint}
+        hint={
+          REPORTABLE_CATEGORY_DISPLAY[category]?.hint ??
+          'If you’re not sure, check the NDIS Commission’s guidance.'
+        }
         onChange={(nextCategory) => nextCategory !== category && setValue('harmCaused', null)}
       />
       {category === 'restrictive_practice' && (
@@ -33,7 +43,7 @@ export function AssessmentFields({ form }) {
           name="harmCaused"
           label="Did it harm the participant?"
           options={HARM_OPTIONS}
-          hint="With no harm, only the 5-day form is needed."
+          hint="With harm, notify within 24 hours. Otherwise only the 5-day form is needed."
         />
       )}
     </>

@@ -39,11 +39,11 @@ export function AssessmentSheet({ incident, onDismiss, onSaved }) {
       error={update.error}
     >
       <AssessmentFields form={form} />
-      <SectionTitle title="When you became aware" />
+      <SectionTitle title="When your organisation became aware" />
       <InstantField
         control={form.control}
         name="awareAt"
-        hint="Deadlines run from this time. Set it earlier if you knew before the report arrived."
+        hint="Deadlines run from this time. Set it earlier if you were told before the report arrived."
       />
     </FormSheet>
   );

@@ -7,20 +7,31 @@ export const INCIDENT_TYPE_LABELS = {
   other: 'Other',
 };
 
+// The hints are Rosella's own examples. They do not decide whether an incident is reportable.
 export const SEVERITY_DISPLAY = {
-  low: { label: 'Low', icon: 'chevron-down', tone: 'neutral', hint: 'Nobody was hurt.' },
-  medium: { label: 'Medium', icon: 'equal', tone: 'warning', hint: 'Needed first aid, or caused distress.' },
+  low: {
+    label: 'Low',
+    icon: 'chevron-down',
+    tone: 'neutral',
+    hint: 'For example, nobody was hurt or at risk.',
+  },
+  medium: {
+    label: 'Medium',
+    icon: 'equal',
+    tone: 'warning',
+    hint: 'For example, someone needed first aid or was distressed.',
+  },
   high: {
     label: 'High',
     icon: 'chevron-double-up',
     tone: 'danger',
-    hint: 'Needed a doctor, or could have caused serious harm.',
+    hint: 'For example, someone needed a doctor or could have been seriously harmed.',
   },
   critical: {
     label: 'Critical',
     icon: 'alert-octagon',
     tone: 'danger',
-    hint: 'A life was at risk, or you suspect abuse or a crime.',
+    hint: 'For example, a life was at risk, or you suspect abuse or a crime.',
   },
 };
 
@@ -30,25 +41,29 @@ export const INCIDENT_STATUS_DISPLAY = {
   closed: { label: 'Closed', icon: 'check-circle-outline', tone: 'success' },
 };
 
+// Summarises ndiscommission.gov.au/rules-and-standards/managing-and-reporting-incidents/reportable-incidents.
 export const REPORTABLE_CATEGORY_DISPLAY = {
-  not_reportable: { label: 'Not reportable', hint: 'It stays in your incident register, with no deadline.' },
-  death: { label: 'Death', hint: 'The death of a participant.' },
+  not_reportable: { label: 'Not reportable', hint: 'None of the others applies. It stays in your register.' },
+  death: { label: 'Death', hint: 'The death of a person with disability.' },
   serious_injury: {
     label: 'Serious injury',
-    hint: 'For example a fracture, burn, deep cut or head injury, or any injury that needs hospital.',
+    hint: 'Of a person with disability. It can include a fracture, burn, deep cut, extensive bruising or concussion.',
   },
   abuse_neglect: {
     label: 'Abuse or neglect',
-    hint: 'Physical, emotional or financial abuse, or a failure to give the care that was needed.',
+    hint: 'Abuse or neglect of a person with disability.',
   },
-  unlawful_contact: { label: 'Unlawful contact', hint: 'Unlawful sexual or physical contact, or assault.' },
+  unlawful_contact: {
+    label: 'Unlawful contact',
+    hint: 'Unlawful sexual or physical contact with a person with disability, or assault of them.',
+  },
   sexual_misconduct: {
     label: 'Sexual misconduct',
-    hint: 'Against a participant or in their presence, including grooming.',
+    hint: 'Against a person with disability or in their presence, including grooming.',
   },
   restrictive_practice: {
     label: 'Restrictive practice',
-    hint: 'Used without authorisation, or not in line with a behaviour support plan.',
+    hint: 'Used without an authorisation that your state or territory requires, or not in line with a behaviour support plan.',
   },
 };
 
