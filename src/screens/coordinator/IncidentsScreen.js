@@ -12,13 +12,14 @@ import {
   SectionTitle,
   SkeletonCards,
 } from '../../components';
+import { CsvExportSheet } from '../../components/exports/CsvExportSheet';
 import { IncidentCard } from '../../components/incidents/IncidentCard';
-import { IncidentRegisterSheet } from '../../components/incidents/IncidentRegisterSheet';
 import { UnsentIncidentCard } from '../../components/incidents/UnsentIncidentCard';
 import { INCIDENT_STATUS_DISPLAY, listOptions } from '../../constants/labels/incidents';
 import { SPACING } from '../../constants/theme';
 import { useIncidents, useOutstandingIncidents } from '../../hooks/useIncidents';
 import { CoordinatorHeader } from '../../navigation/CoordinatorHeader';
+import { exportIncidentRegister } from '../../services/api/incidents';
 import { buildIncidentRows } from '../../utils/incidentRows';
 
 const STATUS_OPTIONS = [{ value: undefined, label: 'All' }, ...listOptions(INCIDENT_STATUS_DISPLAY)];
@@ -106,7 +107,15 @@ export function IncidentsScreen({ navigation }) {
         empty={empty}
         onRefresh={() => Promise.all([query.refetch(), outstandingQuery.refetch()])}
       />
-      {isExporting && <IncidentRegisterSheet onDismiss={() => setIsExporting(false)} />}
+      {isExporting && (
+        <CsvExportSheet
+          title="Export register"
+          subtitle="Every incident in these dates"
+          fileNamePrefix="incident-register"
+          downloadCsv={exportIncidentRegister}
+          onDismiss={() => setIsExporting(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import { Button, hasQueryData, IconButton, QueryState, Screen } from '../../components';
-import { CaseNoteExportSheet } from '../../components/caseNotes/CaseNoteExportSheet';
+import { Button, hasQueryData, IconButton, QueryState, Screen, SkeletonCards } from '../../components';
+import { CsvExportSheet } from '../../components/exports/CsvExportSheet';
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { ParticipantProfile } from '../../components/participants/ParticipantProfile';
 import { ParticipantTimeline } from '../../components/participants/ParticipantTimeline';
 import { useParticipant } from '../../hooks/useParticipants';
 import { useSession } from '../../hooks/useSession';
+import { exportCaseNotes } from '../../services/api/caseNotes';
 
 export function ParticipantScreen({ navigation, route }) {
   const { participantId } = route.params;
@@ -17,7 +18,7 @@ export function ParticipantScreen({ navigation, route }) {
   if (!hasQueryData(query)) {
     return (
       <Screen title="Participant">
-        <QueryState query={query} />
+        <QueryState query={query} skeleton={<SkeletonCards avatar lineCount={2} />} />
       </Screen>
     );
   }
@@ -50,17 +51,18 @@ export function ParticipantScreen({ navigation, route }) {
         isCoordinator={isCoordinator}
         onExport={() => setIsExporting(true)}
       >
-        <OfflineBanner
-          message="Showing the latest notes saved on this phone. You can still add one."
-          updatedAt={query.dataUpdatedAt}
-        />
+        <OfflineBanner message="Older notes need a connection." updatedAt={query.dataUpdatedAt} />
         <ParticipantProfile participant={query.data} isCoordinator={isCoordinator} />
       </ParticipantTimeline>
-      <CaseNoteExportSheet
-        participant={query.data}
-        visible={isExporting}
-        onDismiss={() => setIsExporting(false)}
-      />
+      {isExporting && (
+        <CsvExportSheet
+          title="Export case notes"
+          subtitle={query.data.name}
+          fileNamePrefix="case-notes"
+          downloadCsv={(httpClient, range) => exportCaseNotes(httpClient, { participantId, ...range })}
+          onDismiss={() => setIsExporting(false)}
+        />
+      )}
     </Screen>
   );
 }

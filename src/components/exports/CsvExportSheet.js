@@ -2,13 +2,22 @@ import { DateRangeSheet } from '..';
 import { useCsvExport } from '../../hooks/useCsvExport';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTimeZone } from '../../hooks/useTimeZone';
-import { exportIncidentRegister } from '../../services/api/incidents';
 import { getLocalDate } from '../../utils/dateTime';
 import { addLocalDays } from '../../utils/dateTimeCalendar';
 
-const DAY_COUNT_BY_PRESET = { 'Last 30 days': 30, 'Last 90 days': 90, 'Last 12 months': 365 };
+const DAY_COUNT_BY_PRESET = { '30 days': 30, '90 days': 90, '12 months': 365 };
 
-export function IncidentRegisterSheet({ onDismiss }) {
+/**
+ * Asks for a date range and shares its CSV.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} props.subtitle
+ * @param {string} props.fileNamePrefix
+ * @param {(httpClient: object, range: { from: string, to: string }) => Promise<string>} props.downloadCsv
+ * @param {() => void} props.onDismiss
+ */
+export function CsvExportSheet({ title, subtitle, fileNamePrefix, downloadCsv, onDismiss }) {
   const today = getLocalDate(useCurrentTime(), useTimeZone());
   const csvExport = useCsvExport();
   const presets = Object.entries(DAY_COUNT_BY_PRESET).map(([label, dayCount]) => ({
@@ -18,17 +27,21 @@ export function IncidentRegisterSheet({ onDismiss }) {
   }));
 
   function exportRange(range) {
-    const fileName = `incident-register-${range.from}-to-${range.to}.csv`;
-    const downloadRegister = (httpClient) => exportIncidentRegister(httpClient, range);
-    csvExport.mutate({ fileName, download: downloadRegister }, { onSuccess: onDismiss });
+    csvExport.mutate(
+      {
+        fileName: `${fileNamePrefix}-${range.from}-to-${range.to}.csv`,
+        download: (httpClient) => downloadCsv(httpClient, range),
+      },
+      { onSuccess: onDismiss },
+    );
   }
 
   return (
     <DateRangeSheet
       visible
       needsConnection
-      title="Export register"
-      subtitle="Every incident that happened between these dates."
+      title={title}
+      subtitle={subtitle}
       presets={presets}
       initialRange={presets[0]}
       confirmLabel="Export CSV"
