@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Card, Divider, Row, Tag, Text, Touchable } from '..';
+import { Card, Divider, Row, Tag, Text, Touchable } from '..';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getLocalDate, getMinutesBetween } from '../../utils/dateTime';
@@ -12,7 +12,7 @@ import {
   formatTimeSince,
   formatTimeUntil,
 } from '../../utils/dateTimeFormat';
-import { FeaturedName } from './FeaturedName';
+import { PersonHeading } from '../people/PersonHeading';
 import { ShiftFacts } from './ShiftFacts';
 
 function getTimingTag(shift, now, timeZone) {
@@ -58,18 +58,14 @@ export function FeaturedShiftCard({ shift, now }) {
           </Text>
           <Tag {...timingTag} />
         </Row>
-        <Row gap="md">
-          <Avatar name={shift.participantName} size={48} />
-          <View style={styles.text}>
-            <FeaturedName name={shift.participantName} />
-            <Text variant="bodyLarge" tone="secondary">
-              <Text variant="bodyLargeStrong" tabular>
-                {timesText}
-              </Text>
-              {startsToday && ` · ${formatDuration(getMinutesBetween(shift.start, shift.end))}`}
+        <PersonHeading name={shift.participantName}>
+          <Text variant="bodyLarge" tone="secondary">
+            <Text variant="bodyLargeStrong" tabular>
+              {timesText}
             </Text>
-          </View>
-        </Row>
+            {startsToday && ` · ${formatDuration(getMinutesBetween(shift.start, shift.end))}`}
+          </Text>
+        </PersonHeading>
       </Touchable>
       <View style={styles.facts}>
         <Divider />
@@ -87,6 +83,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.featured,
     borderTopRightRadius: RADIUS.featured,
   },
-  text: { flex: 1 },
   facts: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -10,7 +10,7 @@ export function ShiftFacts({ shift }) {
   return (
     <>
       {clockChangeText && (
-        <IconRow icon="clock-alert-outline" tone="warning">
+        <IconRow icon="sun-clock-outline" tone="warning">
           {clockChangeText}
         </IconRow>
       )}

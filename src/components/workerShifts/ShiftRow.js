@@ -7,13 +7,16 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { getLocalDate } from '../../utils/dateTime';
 import { formatDate, formatTimeRange } from '../../utils/dateTimeFormat';
 
+// The last part of an address, unless it starts with a street number as in "Unit 4, 12 Smith St".
+const SUBURB_PATTERN = /,\s*[^\d\s,][^,]*$/;
+
 /** One of the worker's shifts with its date. Other props go to ListRow. */
 export function ShiftRow({ shift, ...rowProps }) {
   const timeZone = useTimeZone();
   const date = getLocalDate(shift.start, timeZone);
   const timeRange = formatTimeRange(shift.start, shift.end, timeZone);
   const statusLabel = SHIFT_STATUS_DISPLAY[shift.status].label;
-  const addressWithoutSuburb = shift.address.replace(/,[^,]*$/, '');
+  const addressWithoutSuburb = shift.address.replace(SUBURB_PATTERN, '');
 
   return (
     <ListRow

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, IconRow, Row, ShiftStatusTag, Text } from '..';
+import { Card, IconRow, Row, ShiftStatusTag, Text } from '..';
 import { SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getClockState } from '../../utils/clockState';
 import { formatShiftTimes, formatTimeRange } from '../../utils/dateTimeFormat';
-import { FeaturedName } from './FeaturedName';
+import { PersonHeading } from '../people/PersonHeading';
 import { ShiftFacts } from './ShiftFacts';
 
 /** The first card of the shift detail screen. */
@@ -22,18 +22,14 @@ export function ShiftSummaryCard({ shift, now }) {
 
   return (
     <Card featured style={styles.card}>
-      <Row gap="md">
-        <Avatar name={shift.participantName} size={48} />
-        <Row spread wrap style={styles.heading}>
-          <View style={styles.text}>
-            <FeaturedName name={shift.participantName} />
-            <Text variant="bodyStrong" tabular>
-              {formatShiftTimes(shift, now, timeZone)}
-            </Text>
-          </View>
+      <PersonHeading name={shift.participantName}>
+        <Row spread wrap>
+          <Text variant="bodyStrong" tabular style={styles.times}>
+            {formatShiftTimes(shift, now, timeZone)}
+          </Text>
           <ShiftStatusTag status={status} />
         </Row>
-      </Row>
+      </PersonHeading>
       {clockedInAt && clockedOutAt && (
         <IconRow icon="clock-check-outline" action={!shift.isWaitingToSend && timesheetAction}>
           {`Clocked ${formatTimeRange(clockedInAt, clockedOutAt, timeZone)}`}
@@ -47,6 +43,5 @@ export function ShiftSummaryCard({ shift, now }) {
 const styles = StyleSheet.create({
   // A smaller gap would overlap the touch targets of Timesheet and Directions.
   card: { gap: SPACING.lg },
-  heading: { flex: 1 },
-  text: { flexShrink: 1 },
+  times: { flexShrink: 1 },
 });

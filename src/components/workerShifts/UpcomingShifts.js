@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, IconRow, SectionTitle } from '..';
+import { SPACING } from '../../constants/theme';
 import { UPCOMING_DAY_COUNT } from '../../utils/homeShifts';
 import { ShiftRow } from './ShiftRow';
 
@@ -23,7 +25,7 @@ export function UpcomingShifts({ shifts }) {
   const renderedCount = useDeferredValue(Infinity, FIRST_FRAME_SHIFT_COUNT);
 
   return (
-    <>
+    <View style={styles.list}>
       <SectionTitle title={`Next ${UPCOMING_DAY_COUNT} days`} />
       {shifts.slice(0, renderedCount).map((shift) => (
         <UpcomingShiftCard key={shift.id} shift={shift} />
@@ -35,6 +37,10 @@ export function UpcomingShifts({ shifts }) {
           </IconRow>
         </Card>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+});

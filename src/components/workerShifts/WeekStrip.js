@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Sheet } from '..';
+import { Avatar, Card, Sheet } from '..';
 import { SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getLocalDate } from '../../utils/dateTime';
@@ -50,7 +50,13 @@ export function WeekStrip({ shifts, today }) {
         <Sheet visible title={formatDate(listedDate, 'long')} onDismiss={() => setListedDate(null)}>
           <View>
             {filterByDate(listedDate).map((shift) => (
-              <ShiftRow key={shift.id} shift={shift} padded={false} onPress={() => openShift(shift.id)} />
+              <ShiftRow
+                key={shift.id}
+                shift={shift}
+                leading={<Avatar name={shift.participantName} />}
+                padded={false}
+                onPress={() => openShift(shift.id)}
+              />
             ))}
           </View>
         </Sheet>

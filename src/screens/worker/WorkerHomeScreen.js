@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, EmptyState, FadeIn, QueryState, Screen } from '../../components';
+import { Card, EmptyState, QueryState, Screen } from '../../components';
 import { NotificationPermissionCard } from '../../components/alerts/NotificationPermissionCard';
 import { OpenOffersCard } from '../../components/cover/OpenOffersCard';
 import { UnsentIncidentCard } from '../../components/incidents/UnsentIncidentCard';
@@ -18,6 +18,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefreshScreen } from '../../hooks/useRefreshScreen';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { useWorkerRoster, useWorkerRosterQuery } from '../../hooks/useWorkerRoster';
+import { getAvailableClockKind } from '../../utils/clockState';
 import { getLocalDate } from '../../utils/dateTime';
 import { groupHomeShifts } from '../../utils/homeShifts';
 
@@ -45,10 +46,13 @@ function HomeSections({ now }) {
   const timeZone = useTimeZone();
   const { featuredShift, otherClockableShifts, finishedShift, unclosedShifts, upcomingShifts } =
     groupHomeShifts(shifts, now, timeZone);
+  const finishedShiftCard = finishedShift && <FinishedShiftCard shift={finishedShift} />;
+  // Between back-to-back shifts, the finished one must not push the clock button off a small screen.
+  const isClockButtonEnabled = Boolean(featuredShift && getAvailableClockKind(featuredShift, now));
 
   return (
-    <FadeIn style={styles.sections}>
-      {finishedShift && <FinishedShiftCard shift={finishedShift} />}
+    <>
+      {!isClockButtonEnabled && finishedShiftCard}
       {featuredShift ? (
         <FeaturedShift shift={featuredShift} otherShifts={otherClockableShifts} now={now} />
       ) : (
@@ -61,6 +65,7 @@ function HomeSections({ now }) {
           />
         </Card>
       )}
+      {isClockButtonEnabled && finishedShiftCard}
       {unclosedShifts.map((shift) => (
         <MissingClockEventNotice key={shift.id} shift={shift} />
       ))}
@@ -68,11 +73,10 @@ function HomeSections({ now }) {
       <OpenOffersCard />
       <NotificationPermissionCard />
       {(featuredShift || upcomingShifts.length > 0) && <UpcomingShifts shifts={upcomingShifts} />}
-    </FadeIn>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.sm },
-  sections: { gap: SPACING.md },
 });

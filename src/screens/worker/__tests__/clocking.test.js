@@ -58,6 +58,17 @@ describe('Worker home', () => {
     expect(queryButton(/Tuesday 23 March/)).toBeNull();
   });
 
+  test.each([
+    ['8 Wattle Ave, Ashfield', '8 Wattle Ave'],
+    ['Unit 4, 12 Smith St', 'Unit 4, 12 Smith St'],
+  ])('lists the address "%s" as "%s"', async (address, expectedText) => {
+    const laterShift = buildShift({ start: '2027-03-09 09:00', end: '2027-03-09 13:00', address });
+
+    await renderHome({ shifts: [SHIFT, laterShift] });
+
+    expect(screen.getByText(`09:00 – 13:00 · ${expectedText}`)).toBeOnTheScreen();
+  });
+
   test("opens the shift's address in the maps app", async () => {
     const { services } = await renderHome();
 
