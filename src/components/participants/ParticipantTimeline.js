@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button, ChoiceChips, EmptyState, QueryList, SearchField, SectionTitle, SkeletonCards } from '..';
 import { CASE_NOTE_CATEGORY_OPTIONS } from '../../constants/labels/caseNotes';
@@ -40,6 +41,8 @@ function EmptyTimeline({ isFiltered, onClearFilters }) {
 /** A paged, searchable list of a participant's records, below `children`. It fills a `<Screen scrollable={false}>`. */
 export function ParticipantTimeline({ participantId, isCoordinator, onExport, children }) {
   const refreshScreen = useRefreshScreen();
+  const listRef = useRef(null);
+  const searchFieldOffset = useRef(0);
   const [filter, setFilter] = useState('all');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
@@ -61,6 +64,11 @@ export function ParticipantTimeline({ participantId, isCoordinator, onExport, ch
     setSearchText('');
   }
 
+  // The keyboard would otherwise cover every result.
+  function scrollToSearchField() {
+    listRef.current.scrollToOffset({ offset: searchFieldOffset.current, animated: true });
+  }
+
   const exportButton = (
     <Button
       variant="text"
@@ -77,18 +85,22 @@ export function ParticipantTimeline({ participantId, isCoordinator, onExport, ch
         title={isCoordinator ? 'Timeline' : 'Case notes'}
         trailing={isCoordinator && exportButton}
       />
-      <SearchField
-        label="Search notes"
-        value={searchText}
-        onChangeText={setSearchText}
-        maxLength={MAX_SEARCH_LENGTH}
-      />
+      <View onLayout={({ nativeEvent }) => (searchFieldOffset.current = nativeEvent.layout.y)}>
+        <SearchField
+          label="Search notes"
+          value={searchText}
+          onChangeText={setSearchText}
+          onFocus={scrollToSearchField}
+          maxLength={MAX_SEARCH_LENGTH}
+        />
+      </View>
       <ChoiceChips scrollable label="Show" options={filterOptions} value={filter} onChange={setFilter} />
     </>
   );
 
   return (
     <QueryList
+      ref={listRef}
       hasOfflineBanner
       query={query}
       items={entries}
