@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SIZE, SPACING } from '../../constants/theme';
 import { useMarkAlertsRead } from '../../hooks/useAlerts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -24,19 +24,23 @@ export function UnreadAlertsToolbar({ unreadCount }) {
   return (
     <Row spread wrap style={styles.toolbar}>
       <Text tone="secondary">{unreadCount > 0 ? `${unreadCount} unread` : 'You’re all caught up'}</Text>
-      <Button
-        variant="text"
-        icon="check-all"
-        label="Mark all read"
-        loading={mutation.isPending}
-        disabled={unreadCount === 0 || !isOnline}
-        onPress={markAllRead}
-      />
+      {unreadCount > 0 && (
+        <Button
+          variant="text"
+          icon="check-all"
+          label="Mark all read"
+          loading={mutation.isPending}
+          disabled={!isOnline}
+          onPress={markAllRead}
+          style={styles.button}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   // The button's touch target already separates it from the first heading.
-  toolbar: { marginBottom: -SPACING.md },
+  toolbar: { minHeight: SIZE.touchTarget, marginBottom: -SPACING.md },
+  button: { marginRight: -SPACING.sm },
 });

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Card, Row, Tag, Text } from '..';
-import { CASE_NOTE_CATEGORY_DISPLAY, CASE_NOTE_SEND_STATUS_DISPLAY } from '../../constants/labels/caseNotes';
+import { CASE_NOTE_CATEGORY_DISPLAY } from '../../constants/labels/caseNotes';
+import { SEND_STATUS_DISPLAY } from '../../constants/labels/queue';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession } from '../../hooks/useSession';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -17,7 +18,7 @@ export function CaseNoteCard({ caseNote }) {
   const { user } = useSession();
   const timeZone = useTimeZone();
   const { id: caseNoteId, participantId } = caseNote;
-  const sendStatusDisplay = CASE_NOTE_SEND_STATUS_DISPLAY[caseNote.sendStatus];
+  const sendStatusDisplay = SEND_STATUS_DISPLAY[caseNote.sendStatus];
   const bylineParts = [
     caseNote.authorId === user.id ? 'You' : caseNote.authorName,
     formatTimestamp(caseNote.createdAt, clock.getCurrentTime(), timeZone),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, ConfirmDialog, FormScreen, useSnackbar } from '..';
+import { ConfirmDialog, FormScreen, IconButton, useSnackbar } from '..';
 import { useCaseNoteForm } from '../../hooks/useCaseNoteForm';
 import { useDeleteCaseNote, useUpdateCaseNote } from '../../hooks/useCaseNotes';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -32,6 +32,14 @@ export function EditCaseNoteForm({ caseNote, participantName }) {
   return (
     <FormScreen
       title="Edit case note"
+      headerRight={
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete note"
+          disabled={!isOnline || saving.isPending}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      }
       form={form}
       onSubmit={(values) => saving.mutate(values, { onSuccess: () => finishEditing('Changes saved') })}
       submitLabel="Save changes"
@@ -44,14 +52,6 @@ export function EditCaseNoteForm({ caseNote, participantName }) {
     >
       <CaseNoteSubject participantName={participantName} detail={`You can edit this until ${deadlineText}`} />
       <CaseNoteFields form={form} draftStatus={draftStatus} onChange={storeDraft} />
-      <Button
-        variant="outlined"
-        tone="danger"
-        icon="trash-can-outline"
-        label="Delete note"
-        disabled={!isOnline}
-        onPress={() => setIsConfirmingDeletion(true)}
-      />
       <ConfirmDialog
         destructive
         visible={isConfirmingDeletion}

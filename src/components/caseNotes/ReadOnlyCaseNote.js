@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card, DetailRow, Divider, Notice, Row, Tag, Text } from '..';
-import { CASE_NOTE_CATEGORY_DISPLAY, CASE_NOTE_SEND_STATUS_DISPLAY } from '../../constants/labels/caseNotes';
+import { CASE_NOTE_CATEGORY_DISPLAY } from '../../constants/labels/caseNotes';
+import { SEND_STATUS_DISPLAY } from '../../constants/labels/queue';
 import { useCaseNoteDraft } from '../../hooks/useCaseNoteForm';
 import { useSession } from '../../hooks/useSession';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -15,7 +16,7 @@ const SEND_STATUS_MESSAGES = {
 
 function SendStatusNotice({ sendStatus }) {
   const navigation = useNavigation();
-  const { label, icon, tone } = CASE_NOTE_SEND_STATUS_DISPLAY[sendStatus];
+  const { label, icon, tone } = SEND_STATUS_DISPLAY[sendStatus];
   const action = sendStatus === 'rejected' && {
     label: 'See why',
     onPress: () => navigation.navigate('UnsentItems'),

@@ -30,12 +30,7 @@ export function IncidentActions({ incident, onOpenSheet }) {
 
   return (
     <>
-      <SaveNotice
-        isOffline={!isOnline}
-        offlineMessage="Reconnect to change this incident."
-        error={incident.status === 'under_review' ? null : review.error}
-        onRetry={startReview}
-      />
+      <SaveNotice error={incident.status === 'under_review' ? null : review.error} onRetry={startReview} />
       <Columns>
         {actionsByStatus[incident.status].map((action) => (
           <Button key={action.label} variant="outlined" disabled={!isOnline} {...action} />

@@ -76,7 +76,7 @@ export function IncidentFormFields({ control, participantOptions, isLocked }) {
         <TextField
           control={control}
           name="witnesses"
-          label="Witnesses (optional)"
+          label="Witnesses"
           icon="account-multiple-outline"
           autoCapitalize="words"
           returnKeyType="done"

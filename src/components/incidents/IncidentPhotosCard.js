@@ -1,4 +1,4 @@
-import { Card, Notice } from '..';
+import { Card, Notice, Text } from '..';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { formatCount } from '../../utils/text';
@@ -49,6 +49,11 @@ export function IncidentPhotosCard({ incident }) {
         onRemove={removeUpload}
         canRemove={({ error }) => Boolean(error)}
       />
+      {photos.length < MAX_PHOTO_COUNT && (
+        <Text variant="caption" tone="secondary">
+          A photo is sent as soon as you add it, and can’t be deleted afterwards.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -18,7 +18,7 @@ export function OfflineBanner(props) {
 function OfflineNotice({ message = 'Showing what’s saved on this phone.', updatedAt }) {
   const now = useCurrentTime();
   const timeZone = useTimeZone();
-  const ageText = updatedAt ? `\nUpdated ${formatTimeSince(updatedAt, now, timeZone)}.` : '';
+  const ageText = updatedAt ? `\nLast updated ${formatTimeSince(updatedAt, now, timeZone)}.` : '';
 
   return (
     <Notice tone="warning" icon="cloud-off-outline" title="You’re offline" message={message + ageText} />

@@ -26,6 +26,7 @@ export function QueueNotices({ now, updatedAt }) {
   const isDelayed = waitingEntries.some(
     ({ enqueuedAt }) => now - Date.parse(enqueuedAt) > DELAYED_ENTRY_AGE_MS,
   );
+  const rosterMessage = updatedAt ? 'Clocking and case notes still work.' : 'Reconnect to load your shifts.';
   const viewAction = {
     label: 'View',
     'aria-label': 'View unsent items',
@@ -35,11 +36,7 @@ export function QueueNotices({ now, updatedAt }) {
   return (
     <>
       <OfflineBanner
-        message={
-          waitingEntries.length > 0
-            ? formatSavedEntries(waitingEntries)
-            : 'Clocking and case notes still work.'
-        }
+        message={waitingEntries.length > 0 ? formatSavedEntries(waitingEntries) : rosterMessage}
         updatedAt={updatedAt}
       />
       <QueueLoadFailureNotice />

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Button, Card, Columns, Notice, Row, Tag, Text } from '..';
+import { SEND_STATUS_DISPLAY } from '../../constants/labels/queue';
+import { SPACING } from '../../constants/theme';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatTimestamp } from '../../utils/dateTimeFormat';
 import { getEntryDisplay } from '../../utils/queueText';
 
-const TAG_BY_STATUS = {
-  waiting: { label: 'Waiting to send', icon: 'cloud-upload-outline', tone: 'warning' },
-  rejected: { label: 'Not recorded', icon: 'alert-circle-outline', tone: 'danger' },
-};
 const NOTE_PREVIEW_LINE_COUNT = 3;
 
 export function UnsentItemCard({ entry, now, onRetry, onDiscard }) {
@@ -21,13 +19,13 @@ export function UnsentItemCard({ entry, now, onRetry, onDiscard }) {
     entry.type === 'clockEvent' ? 'If you worked, Retry sends this time to your coordinator.' : null;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="md">
         <Avatar icon={icon} tone="info" />
         <View style={styles.text}>
           <Row spread wrap gap="xs">
             <Text variant="cardTitle">{noun}</Text>
-            <Tag {...TAG_BY_STATUS[entry.status]} />
+            <Tag {...SEND_STATUS_DISPLAY[entry.status]} />
           </Row>
           <Text tone="secondary">{`${entry.participantName} · ${timestamp}`}</Text>
         </View>
@@ -51,5 +49,6 @@ export function UnsentItemCard({ entry, now, onRetry, onDiscard }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
   text: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useRestorePublicHoliday } from '../../hooks/usePublicHolidays';
 import { formatDate } from '../../utils/dateTimeFormat';
 import { getErrorMessage } from '../../utils/errorMessage';
 
-export function PublicHolidayRow({ holiday, onRemove }) {
+export function PublicHolidayRow({ holiday, disabled, onRemove }) {
   const showSnackbar = useSnackbar();
   const restoration = useRestorePublicHoliday();
 
@@ -20,6 +20,7 @@ export function PublicHolidayRow({ holiday, onRemove }) {
       label="Restore"
       aria-label={`Restore ${holiday.name}`}
       loading={restoration.isPending}
+      disabled={disabled}
       onPress={restoreHoliday}
     />
   ) : (
@@ -27,6 +28,7 @@ export function PublicHolidayRow({ holiday, onRemove }) {
       icon="minus-circle-outline"
       tone="secondary"
       label={`Remove ${holiday.name}`}
+      disabled={disabled}
       onPress={onRemove}
     />
   );

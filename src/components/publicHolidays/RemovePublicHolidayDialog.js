@@ -1,10 +1,8 @@
-import { ConfirmDialog, SaveNotice, useSnackbar } from '..';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { ConfirmDialog, useSnackbar } from '..';
 import { useRemovePublicHoliday } from '../../hooks/usePublicHolidays';
 import { formatDate } from '../../utils/dateTimeFormat';
 
 export function RemovePublicHolidayDialog({ holiday, onDismiss }) {
-  const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const removal = useRemovePublicHoliday();
 
@@ -20,13 +18,10 @@ export function RemovePublicHolidayDialog({ holiday, onDismiss }) {
       title={`Remove ${holiday.name}?`}
       message={`${formatDate(holiday.date, 'dayMonthYear')} will count as an ordinary day in payroll exports and incident deadlines.`}
       confirmLabel="Remove"
-      confirmDisabled={!isOnline}
       isSaving={removal.isPending}
       error={removal.error}
       onConfirm={() => removal.mutate(holiday.date, { onSuccess: handleRemoved })}
       onDismiss={onDismiss}
-    >
-      <SaveNotice isOffline={!isOnline} />
-    </ConfirmDialog>
+    />
   );
 }

@@ -8,8 +8,3 @@ export const CASE_NOTE_CATEGORY_DISPLAY = {
 export const CASE_NOTE_CATEGORY_OPTIONS = Object.entries(CASE_NOTE_CATEGORY_DISPLAY).map(
   ([value, display]) => ({ value, ...display }),
 );
-
-export const CASE_NOTE_SEND_STATUS_DISPLAY = {
-  waiting: { label: 'Waiting to send', icon: 'cloud-upload-outline', tone: 'warning' },
-  rejected: { label: 'Not sent', icon: 'alert-circle-outline', tone: 'danger' },
-};

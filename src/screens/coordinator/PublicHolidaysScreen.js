@@ -12,11 +12,13 @@ import {
   Text,
   useSnackbar,
 } from '../../components';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { AddPublicHolidaySheet } from '../../components/publicHolidays/AddPublicHolidaySheet';
 import { PublicHolidayRow } from '../../components/publicHolidays/PublicHolidayRow';
 import { RemovePublicHolidayDialog } from '../../components/publicHolidays/RemovePublicHolidayDialog';
 import { STATE_LABELS } from '../../constants/labels/organisation';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePublicHolidays } from '../../hooks/usePublicHolidays';
 import { useSession } from '../../hooks/useSession';
 import { getLocalDate } from '../../utils/dateTime';
@@ -39,6 +41,7 @@ function YearSelector({ year, onChange }) {
 
 export function PublicHolidaysScreen({ navigation }) {
   const { state, timeZone } = useSession().organisation;
+  const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const today = getLocalDate(useCurrentTime(), timeZone);
   const [year, setYear] = useState(getYear(today));
@@ -56,9 +59,17 @@ export function PublicHolidaysScreen({ navigation }) {
     <Screen
       title="Public holidays"
       toolbar={<YearSelector year={year} onChange={setYear} />}
-      footer={<Button icon="plus" label="Add a public holiday" onPress={() => setIsAdding(true)} />}
+      footer={
+        <Button
+          icon="plus"
+          label="Add a public holiday"
+          disabled={!isOnline}
+          onPress={() => setIsAdding(true)}
+        />
+      }
       onRefresh={query.refetch}
     >
+      <OfflineBanner message="Reconnect to add or remove holidays." updatedAt={query.dataUpdatedAt} />
       {state ? (
         <Notice
           icon="map-outline"
@@ -73,13 +84,17 @@ export function PublicHolidaysScreen({ navigation }) {
           action={{ label: 'Choose', onPress: () => navigation.navigate('OrganisationEditor') }}
         />
       )}
-      <QueryState query={query}>
+      <QueryState hasOfflineBanner query={query}>
         {(holidays) => (
           <Card padded={false}>
             {holidays.map((holiday, index) => (
               <Fragment key={holiday.date}>
                 {index > 0 && <Divider />}
-                <PublicHolidayRow holiday={holiday} onRemove={() => setHolidayToRemove(holiday)} />
+                <PublicHolidayRow
+                  holiday={holiday}
+                  disabled={!isOnline}
+                  onRemove={() => setHolidayToRemove(holiday)}
+                />
               </Fragment>
             ))}
           </Card>

@@ -54,10 +54,7 @@ export function AlertsScreen({ navigation }) {
         renderItem={renderRow}
         header={
           <>
-            <OfflineBanner
-              message="Getting new alerts and marking them read need a connection."
-              updatedAt={query.dataUpdatedAt}
-            />
+            <OfflineBanner message="Reconnect to mark alerts as read." updatedAt={query.dataUpdatedAt} />
             <NotificationsOffNotice />
             {rows.length > 0 && <UnreadAlertsToolbar unreadCount={unreadCount} />}
           </>

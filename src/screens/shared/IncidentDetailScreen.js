@@ -19,8 +19,10 @@ import { IncidentActions } from '../../components/incidents/IncidentActions';
 import { IncidentPhotosCard } from '../../components/incidents/IncidentPhotosCard';
 import { IncidentReport } from '../../components/incidents/IncidentReport';
 import { IncidentUpdateSheet } from '../../components/incidents/IncidentUpdateSheet';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIncident } from '../../hooks/useIncidents';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { buildTimelineItems } from '../../utils/incidentTimeline';
@@ -54,10 +56,16 @@ function TimelineCard({ timeline, children }) {
 export function IncidentDetailScreen({ route }) {
   const query = useIncident(route.params.incidentId);
   const isCoordinator = useSession().user.role === 'coordinator';
+  const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const [sheetName, setSheetName] = useState(null);
   const updateButton = (
-    <Button variant="outlined" label="Add update" onPress={() => setSheetName('update')} />
+    <Button
+      variant="outlined"
+      label="Add update"
+      disabled={!isOnline}
+      onPress={() => setSheetName('update')}
+    />
   );
   const actions = isCoordinator ? (
     <IncidentActions incident={query.data} onOpenSheet={setSheetName} />
@@ -72,7 +80,8 @@ export function IncidentDetailScreen({ route }) {
 
   return (
     <Screen title="Incident" onRefresh={query.refetch} footer={hasQueryData(query) && actions}>
-      <QueryState query={query} skeleton={<SkeletonCards avatar count={3} lineCount={4} />}>
+      <OfflineBanner message="Reconnect to update this incident." updatedAt={query.dataUpdatedAt} />
+      <QueryState hasOfflineBanner query={query} skeleton={<SkeletonCards avatar count={3} lineCount={4} />}>
         {(incident) => (
           <>
             {isCoordinator && <DeadlineCard incident={incident} onOpenSheet={setSheetName} />}

@@ -11,7 +11,7 @@ export function MoreScreen({ navigation }) {
 
   return (
     <Screen title="More">
-      <OfflineBanner />
+      <OfflineBanner message="You can still draft an incident report." />
       <AccountCard />
       <Card padded={false}>
         <ListRow

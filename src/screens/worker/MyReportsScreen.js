@@ -1,17 +1,22 @@
-import { EmptyState, Fab, QueryList, Screen, SkeletonCards } from '../../components';
+import { Button, EmptyState, QueryList, Screen, SkeletonCards } from '../../components';
 import { IncidentCard } from '../../components/incidents/IncidentCard';
 import { UnsentIncidentCard } from '../../components/incidents/UnsentIncidentCard';
 import { useIncidents } from '../../hooks/useIncidents';
 
 export function MyReportsScreen({ navigation }) {
   const query = useIncidents();
-  const reportAction = { label: 'Report incident', onPress: () => navigation.navigate('IncidentForm', {}) };
 
   return (
     <Screen
       scrollable={false}
       title="My reports"
-      fab={<Fab {...reportAction} />}
+      footer={
+        <Button
+          icon="shield-alert-outline"
+          label="Report incident"
+          onPress={() => navigation.navigate('IncidentForm', {})}
+        />
+      }
     >
       <QueryList
         query={query}
@@ -24,7 +29,6 @@ export function MyReportsScreen({ navigation }) {
             icon="shield-check-outline"
             title="No incidents reported."
             message="Reports you send appear here, with their progress."
- action={reportAction}
           />
         }
       />

@@ -48,7 +48,7 @@ describe('a cold start with no network, three days after the last fetch', () => 
   });
 
   test("shows the cache's age", () => {
-    expect(screen.getByText(/Updated 3 days ago/)).toBeOnTheScreen();
+    expect(screen.getByText(/Last updated 3 days ago/)).toBeOnTheScreen();
   });
 
   test('has the summary and recent notes of a shift 14 days ahead that was never opened', async () => {
