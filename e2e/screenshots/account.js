@@ -63,6 +63,16 @@ defineScreenshots([
     },
   },
   {
+    name: 'waiting-expired-code',
+    async open({ page, server, clock }) {
+      await signInOnScreen(page, { server, email: buildUniqueEmail() });
+      await page.getByText('Check again').waitFor();
+      await clock.setTime('2027-03-10 09:30');
+      await pressButton(page, 'Check again');
+      await page.getByText('Your code has expired').waitFor();
+    },
+  },
+  {
     name: 'choose-organisation',
     isEmpty: true,
     async arrange({ server, organisation }) {

@@ -40,6 +40,15 @@ defineScreenshots([
     },
   },
   {
+    name: 'timeline-no-matches',
+    user: 'coordinator',
+    async open({ page }) {
+      await openParticipant(page);
+      await page.getByRole('searchbox', { name: 'Search notes' }).fill('trampoline');
+      await page.getByRole('button', { name: 'Show everything' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'export',
     user: 'coordinator',
     async open({ page }) {
@@ -56,6 +65,15 @@ defineScreenshots([
     },
   },
   { name: 'new', ...ROSTERED_WORKER, open: openNewNote },
+  { name: 'new-offline', ...ROSTERED_WORKER, isOffline: true, open: openNewNote },
+  {
+    name: 'new-leaving',
+    ...ROSTERED_WORKER,
+    async open({ page }) {
+      await openNewNote({ page });
+      await page.getByRole('button', { name: 'Close' }).click();
+    },
+  },
   {
     name: 'edit',
     ...ROSTERED_WORKER,

@@ -170,6 +170,15 @@ defineScreenshots([
       await page.context().setOffline(false);
     },
   },
+  {
+    name: 'draft-in-unsent-items',
+    user: 'Mia Rossi',
+    async open({ page }) {
+      await saveDraftOffline({ page });
+      await openTab(page, 'More');
+      await pressButton(page, 'Unsent items');
+    },
+  },
   { name: 'my-reports', user: 'Mia Rossi', open: openMyReports },
   { name: 'my-reports-empty', user: 'worker', isEmpty: true, open: openMyReports },
   {
@@ -201,6 +210,15 @@ defineScreenshots([
       await account.api.post('/public-holidays/remove', { date: '2027-03-27' });
     },
     open: openPublicHolidays,
+  },
+  { name: 'public-holidays-offline', user: 'coordinator', isOffline: true, open: openPublicHolidays },
+  {
+    name: 'public-holiday-removal',
+    user: 'coordinator',
+    async open({ page }) {
+      await openPublicHolidays({ page });
+      await pressButton(page, 'Remove Good Friday');
+    },
   },
   {
     name: 'public-holiday-add',

@@ -39,6 +39,21 @@ defineScreenshots(
       },
     },
     {
+      name: 'offers-already-covered',
+      isEmpty: true,
+      async arrange({ organisation }) {
+        const otherWorker = await organisation.addWorker({ name: 'Noah Patel' });
+        await addOverlappingOffers({ organisation });
+        return otherWorker;
+      },
+      async open({ page, arranged: otherWorker }) {
+        await openOffers({ page });
+        const { items: offers } = await otherWorker.api.get('/offers');
+        await otherWorker.api.post(`/offers/${offers[0].id}/accept`);
+        await page.getByText('Already covered.').waitFor();
+      },
+    },
+    {
       name: 'offers-accept-failed',
       user: 'Mia Rossi',
       failing: '/offers/',

@@ -65,6 +65,13 @@ async function arrangeCurrentShift(context) {
   await week.addClockEvent(week.shift, 'in', '10 08:54');
 }
 
+async function arrangeBackToBackShifts(context) {
+  const { organisation, account: worker } = context;
+  await arrangeCurrentShift(context);
+  const participant = await organisation.addParticipant({ name: 'Ruby Nguyen' });
+  await organisation.addShift({ participant, worker, start: '2027-03-10 13:00', end: '2027-03-10 15:00' });
+}
+
 function waitForHome({ page }) {
   return page.getByText('Next 14 days').waitFor();
 }
@@ -104,6 +111,10 @@ function cancelShift({ organisation, arranged }) {
   return organisation.coordinator.api.post(`/shifts/${arranged.shift.id}/cancel`, {});
 }
 
+function deleteShift({ organisation, arranged }) {
+  return organisation.coordinator.api.delete(`/shifts/${arranged.shift.id}`);
+}
+
 const pressButton =
   (name) =>
   ({ page }) =>
@@ -138,6 +149,9 @@ defineScreenshots([
   buildEntry('home-clocked-out', [grantLocation, setTime('2027-03-10 13:03'), pressButton('Clock out')], {
     arrange: arrangeCurrentShift,
   }),
+  buildEntry('home-back-to-back', [grantLocation, setTime('2027-03-10 12:58'), pressButton('Clock out')], {
+    arrange: arrangeBackToBackShifts,
+  }),
   buildEntry('home-no-clock-out', [grantLocation, setTime('2027-03-11 14:12')], {
     arrange: arrangeCurrentShift,
   }),
@@ -157,6 +171,11 @@ defineScreenshots([
   buildEntry('shift-completed', [pressButton('Monday 8 March'), waitForText('Support summary')]),
   buildEntry('shift-missed', [openShift, setTime('2027-03-10 13:30')]),
   buildEntry('shift-cancelled', [openShift, cancelShift, waitForText('You don’t need to attend.')]),
+  buildEntry('shift-removed', [
+    openShift,
+    deleteShift,
+    waitForText('This shift is no longer on your roster'),
+  ]),
   buildEntry('shift-long-name', [openShift], { arrange: arrangeLongName }),
   buildEntry('day-with-two-shifts', [pressButton('Saturday 13 March: 2 shifts')]),
   buildEntry('unsent-waiting', [clockInOffline, openUnsentItems]),
