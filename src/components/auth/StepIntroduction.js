@@ -8,7 +8,7 @@ export function StepIntroduction({ icon, tone = 'info', title, children }) {
   return (
     <View style={styles.container}>
       <Avatar icon={icon} tone={tone} size={64} />
-      <Text role="heading" variant="keyNumber" style={styles.title}>
+      <Text role="heading" variant="keyNumber" maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </Text>
       <Text variant="bodyLarge" tone="secondary">

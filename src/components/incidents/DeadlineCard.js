@@ -22,7 +22,7 @@ function PromptCard({ tone, icon, label, headline, message, actionLabel, onPress
           {label}
         </Text>
       </Row>
-      <Text role="heading" aria-level={2} variant="featured" tone={tone}>
+      <Text role="heading" aria-level={2} variant="featured" maxFontSizeMultiplier={1.5} tone={tone}>
         {headline}
       </Text>
       <Text tone={tone}>{message}</Text>
