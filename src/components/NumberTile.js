@@ -1,13 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Card } from './Card';
 import { Text } from './Text';
 
-/** A key `value` above its `label`, for `<Columns gap="sm">`. `tone` colours the value. */
+/** A key `value` above its `label`, for `<Columns gap="sm">`. With large text it is a row. */
 export function NumberTile({ value, label, tone }) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Card accessible padded={false} style={styles.tile}>
+    <Card accessible padded={false} style={isLargeText ? styles.row : styles.tile}>
       <Text variant="keyNumber" tone={tone} tabular centered>
         {value}
       </Text>
@@ -20,4 +23,13 @@ export function NumberTile({ value, label, tone }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  row: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
 });
