@@ -1,13 +1,20 @@
 from datetime import datetime
 
+from sqlalchemy import select
+
 from rosella.audit import assign_values, record_audit_event
 from rosella.case_notes.queries import get_case_note
 from rosella.case_notes.schemas import CreateCaseNoteRequest, UpdateCaseNoteRequest
-from rosella.case_notes.write_access import select_linkable_shifts, select_writable_participants
+from rosella.case_notes.write_access import (
+    match_shift_participants,
+    select_linkable_shifts,
+    select_writable_participants,
+)
 from rosella.database import db
 from rosella.errors import ForbiddenError, InvalidInputError, NotFoundError, RuleError
 from rosella.live_updates import publish_change
 from rosella.models.case_note import CaseNote
+from rosella.models.participant import Participant
 from rosella.models.user import User
 from rosella.permissions import get_or_404, select_rostered_worker_ids
 
@@ -30,8 +37,10 @@ def find_retried_note(case_note_id: str, *, author: User) -> CaseNote | None:
 
 
 def validate_note_shift(shift_id: str, participant_id: str, author: User) -> None:
-    shift = get_or_404(select_linkable_shifts(author), shift_id)
-    if shift.participant_id != participant_id:
+    shifts = select_linkable_shifts(author).filter_by(id=shift_id)
+    get_or_404(shifts, shift_id)
+    participants = select(Participant).where(match_shift_participants(shifts))
+    if not db.session.scalar(participants.filter_by(id=participant_id)):
         raise InvalidInputError(
             {"shiftId": f"shift id={shift_id} is not with participant id={participant_id}"}
         )
@@ -39,7 +48,7 @@ def validate_note_shift(shift_id: str, participant_id: str, author: User) -> Non
 
 def create_case_note(request: CreateCaseNoteRequest, *, author: User, now: datetime) -> CaseNote:
     # The cap stops a fast phone clock from extending the edit window.
-    written_at = min(request.created_at or now, now)
+    written_at = request.created_at and min(request.created_at, now)
     participants = select_writable_participants(author, written_at=written_at, now=now)
     participant = get_or_404(participants, request.participant_id)
     if request.shift_id:
@@ -48,7 +57,7 @@ def create_case_note(request: CreateCaseNoteRequest, *, author: User, now: datet
         **request.model_dump(exclude={"created_at"}),
         org_id=author.org_id,
         author=author,
-        created_at=written_at,
+        created_at=written_at or now,
     )
     db.session.add(case_note)
     publish_note_change(case_note, now)

@@ -3,6 +3,7 @@
 from datetime import datetime
 
 from rosella.alerts.service import alert_coordinators
+from rosella.case_notes.write_access import select_linkable_shifts, select_writable_participants
 from rosella.database import db
 from rosella.errors import InvalidInputError, NotFoundError
 from rosella.incidents.queries import get_incident
@@ -10,14 +11,8 @@ from rosella.incidents.schemas import AddIncidentUpdateRequest, CreateIncidentRe
 from rosella.live_updates import publish_change
 from rosella.models.alert import AlertKind
 from rosella.models.incident import Incident, IncidentSeverity, IncidentStatus, IncidentUpdate, InformedParty
-from rosella.models.participant import Participant
 from rosella.models.user import User
-from rosella.permissions import (
-    get_or_404,
-    select_ever_held_shifts,
-    select_visible_participants,
-    select_visible_shifts,
-)
+from rosella.permissions import get_or_404
 
 URGENT_SEVERITIES = (IncidentSeverity.HIGH, IncidentSeverity.CRITICAL)
 
@@ -32,16 +27,13 @@ def validate_not_after(field_name: str, instant: datetime | None, *, limit: date
 
 
 def validate_report_access(body: CreateIncidentRequest, *, reporter: User, now: datetime) -> None:
-    """A draft can arrive after its shift was cancelled or reassigned, so earlier access counts too."""
     if body.shift_id:
-        shifts = (
-            select_visible_shifts(reporter) if reporter.is_coordinator else select_ever_held_shifts(reporter)
-        )
-        if get_or_404(shifts, body.shift_id).participant_id == body.participant_id:
+        shift = get_or_404(select_linkable_shifts(reporter), body.shift_id)
+        # A participant can disclose an incident that occurred long before the shift.
+        if shift.participant_id == body.participant_id:
             return
-    participants_at_occurrence = select_visible_participants(reporter, body.occurred_at)
-    if not db.session.scalar(participants_at_occurrence.where(Participant.id == body.participant_id)):
-        get_or_404(select_visible_participants(reporter, now), body.participant_id)
+    participants = select_writable_participants(reporter, written_at=body.occurred_at, now=now)
+    get_or_404(participants, body.participant_id)
 
 
 def report_incident(body: CreateIncidentRequest, *, reporter: User, now: datetime) -> tuple[Incident, bool]:

@@ -79,27 +79,52 @@ def test_queued_note_is_accepted_after_access_has_ended(worker_client):
     assert response.status_code == 201
 
 
-@pytest.fixture(params=["cancelled", "deleted", "reassigned"])
+@pytest.fixture(params=["cancelled", "deleted", "reassigned", "other participant"])
 def shift_removed_at_0830(request, shift, coordinator_client):
     set_time("2027-03-08 08:30")
+    path = f"/shifts/{shift.id}"
     method, path, body = {
-        "cancelled": ("POST", f"/shifts/{shift.id}/cancel", {}),
-        "deleted": ("DELETE", f"/shifts/{shift.id}", None),
-        "reassigned": ("PATCH", f"/shifts/{shift.id}", {"version": 1, "workerId": create_user().id}),
+        "cancelled": ("POST", f"{path}/cancel", {}),
+        "deleted": ("DELETE", path, None),
+        "reassigned": ("PATCH", path, {"version": 1, "workerId": create_user().id}),
+        "other participant": ("PATCH", path, {"version": 1, "participantId": create_participant("Ada").id}),
     }[request.param]
     assert coordinator_client.open(path, method=method, json=body).status_code in (200, 204)
     set_time("2027-03-08 15:00")
     return shift
 
 
-def test_note_written_before_the_shift_was_removed_is_accepted(worker_client, shift_removed_at_0830):
-    body = build_note_body(created_at="2027-03-08 08:29", shiftId=shift_removed_at_0830.id)
+def test_note_written_offline_after_the_shift_was_removed_is_accepted(worker_client, shift_removed_at_0830):
+    body = build_note_body(created_at="2027-03-08 12:00", shiftId=shift_removed_at_0830.id)
 
     assert worker_client.post("/case-notes", json=body).status_code == 201
 
 
-def test_note_written_after_the_only_shift_was_removed_is_refused(worker_client, shift_removed_at_0830):
-    body = build_note_body(created_at="2027-03-08 08:31", shiftId=shift_removed_at_0830.id)
+def test_queued_note_needs_no_shift_id_after_a_cancellation(worker_client, coordinator_client, shift):
+    coordinator_client.post(f"/shifts/{shift.id}/cancel")
+    set_time("2027-03-08 15:00")
+
+    response = worker_client.post("/case-notes", json=build_note_body(created_at="2027-03-08 12:00"))
+
+    assert response.status_code == 201
+
+
+def test_note_without_a_device_time_needs_current_access(worker_client, coordinator_client, shift):
+    coordinator_client.post(f"/shifts/{shift.id}/cancel")
+
+    assert worker_client.post("/case-notes", json=build_note_body()).status_code == 404
+
+
+def test_note_written_31_days_after_the_last_shift_is_refused(worker_client, shift):
+    set_time("2027-04-08 15:00")
+    body = build_note_body(created_at="2027-04-08 13:00", shiftId=shift.id)
+
+    assert worker_client.post("/case-notes", json=body).status_code == 404
+
+
+def test_queued_note_about_another_workers_participant_is_refused(worker_client):
+    other_shift = create_shift(create_user(), participant=create_participant("Grace Okafor"))
+    body = build_note_body(created_at="2027-03-08 07:00", participantId=other_shift.participant_id)
 
     assert worker_client.post("/case-notes", json=body).status_code == 404
 

@@ -110,6 +110,20 @@ def test_draft_is_accepted_after_its_shift_was_deleted(worker_client, coordinato
     assert worker_client.post("/incidents", json=build_incident_body(shiftId=shift.id)).status_code == 201
 
 
+def test_draft_needs_no_shift_id_after_a_cancellation(worker_client, coordinator_client, shift):
+    coordinator_client.post(f"/shifts/{shift.id}/cancel")
+
+    assert worker_client.post("/incidents", json=build_incident_body()).status_code == 201
+
+
+def test_coordinators_draft_is_accepted_after_its_shift_was_deleted(coordinator_client, shift):
+    coordinator_client.delete(f"/shifts/{shift.id}")
+
+    response = coordinator_client.post("/incidents", json=build_incident_body(shiftId=shift.id))
+
+    assert response.status_code == 201
+
+
 def test_another_workers_shift_is_not_found(worker_client):
     body = build_incident_body(shiftId=create_shift(create_user()).id)
 
