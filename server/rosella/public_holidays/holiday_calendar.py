@@ -57,6 +57,14 @@ class HolidayCalendar:
         days = (from_date + timedelta(days=offset) for offset in range((to_date - from_date).days + 1))
         return [holiday for day in days if (holiday := self.find_holiday(day))]
 
+    def get_start_times(self, from_date: date, to_date: date) -> dict[date, time]:
+        """Map each holiday between the inclusive dates to its local start. It ends at midnight."""
+        return {
+            holiday.date: holiday.start_time or time.min
+            for holiday in self.list_holidays(from_date, to_date)
+            if not holiday.is_removed
+        }
+
     def is_whole_day_holiday(self, day: date) -> bool:
         holiday = self.find_holiday(day)
         return holiday is not None and not holiday.is_removed and holiday.start_time is None

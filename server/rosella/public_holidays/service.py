@@ -1,4 +1,4 @@
-from datetime import date, time
+from datetime import date
 
 from sqlalchemy import delete, select
 
@@ -19,25 +19,6 @@ def load_holiday_calendar(organisation: Organisation) -> HolidayCalendar:
     return HolidayCalendar(
         organisation.state, {override.local_date: override.added_name for override in overrides}
     )
-
-
-def get_public_holiday_dates(organisation: Organisation, from_date: date, to_date: date) -> set[date]:
-    """Return the whole-day holidays between the inclusive dates."""
-    calendar = load_holiday_calendar(organisation)
-    days = (holiday.date for holiday in calendar.list_holidays(from_date, to_date))
-    return set(filter(calendar.is_whole_day_holiday, days))
-
-
-def get_evening_holiday_starts(
-    organisation: Organisation, from_date: date, to_date: date
-) -> dict[date, time]:
-    """Map each evening holiday between the inclusive dates to its local start. It ends at midnight."""
-    holidays = load_holiday_calendar(organisation).list_holidays(from_date, to_date)
-    return {
-        holiday.date: holiday.start_time
-        for holiday in holidays
-        if holiday.start_time and not holiday.is_removed
-    }
 
 
 def list_public_holidays(organisation: Organisation, year: int) -> list[PublicHoliday]:

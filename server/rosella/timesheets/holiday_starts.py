@@ -1,7 +1,7 @@
-from datetime import time, timedelta
+from datetime import timedelta
 
 from rosella.models.organisation import Organisation
-from rosella.public_holidays.service import get_evening_holiday_starts, get_public_holiday_dates
+from rosella.public_holidays.service import load_holiday_calendar
 from rosella.schemas import DateRangeQuery
 from rosella.timesheets.day_types import HolidayStarts
 from rosella.timesheets.entry_times import MAX_EVENT_OFFSET
@@ -12,6 +12,5 @@ RANGE_MARGIN = MAX_EVENT_OFFSET + MAX_ENTRY_DURATION + timedelta(days=1)
 
 
 def load_holiday_starts(organisation: Organisation, query: DateRangeQuery) -> HolidayStarts:
-    from_date, to_date = query.from_date - RANGE_MARGIN, query.to_date + RANGE_MARGIN
-    whole_days = dict.fromkeys(get_public_holiday_dates(organisation, from_date, to_date), time.min)
-    return get_evening_holiday_starts(organisation, from_date, to_date) | whole_days
+    calendar = load_holiday_calendar(organisation)
+    return calendar.get_start_times(query.from_date - RANGE_MARGIN, query.to_date + RANGE_MARGIN)
