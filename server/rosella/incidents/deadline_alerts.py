@@ -17,7 +17,7 @@ from rosella.public_holidays.service import load_holiday_calendar
 
 
 def send_reminder(incident: Incident, text: str, now: datetime) -> None:
-    body = f"{text} Send it through the Commission's portal, then record it in Rosella."
+    body = f"{text} Send it through the Commission’s portal, then record it in Rosella."
     alert_coordinators(
         incident.org_id, AlertKind.INCIDENT_DEADLINE, incident.id, body, now=now, is_urgent=True
     )
@@ -36,7 +36,7 @@ def remind_about_notification(incident: Incident, deadlines: Deadlines, now: dat
         incident.notification_reminder_at = reminder_time
         local_due_at = due_at.astimezone(incident.organisation.zone)
         due_text = f"{describe_due_state(due_at, now)} by {local_due_at:%H:%M} on {format_date(local_due_at)}"
-        send_reminder(incident, f"An incident's 24-hour notification {due_text}.", now)
+        send_reminder(incident, f"An incident’s 24-hour notification {due_text}.", now)
 
 
 def remind_about_five_day_form(incident: Incident, deadlines: Deadlines, now: datetime) -> None:
@@ -47,7 +47,7 @@ def remind_about_five_day_form(incident: Incident, deadlines: Deadlines, now: da
     if reminder_time and reminder_time != incident.five_day_form_reminder_at:
         incident.five_day_form_reminder_at = reminder_time
         due_text = f"{describe_due_state(due_at, now)} by the end of {format_date(due_date)}"
-        send_reminder(incident, f"An incident's 5-day form {due_text}.", now)
+        send_reminder(incident, f"An incident’s 5-day form {due_text}.", now)
 
 
 def alert_incident_deadlines(now: datetime) -> None:

@@ -78,6 +78,6 @@ def accept_clock_events(edit: RowEdit, event_ids: list[str]) -> TimesheetDetail:
 def dismiss_clock_events(edit: RowEdit, event_ids: list[str], reason: str) -> TimesheetDetail:
     record_reviews(edit, event_ids, accepted=False)
     edit.record_action(EntryAction.DISMISS_CLOCK_EVENTS, {"reason": {"to": reason}})
-    alert_body = f"Your clock time for {format_shift_times(edit.shift)} wasn't accepted."
+    alert_body = f"Your clock time for {format_shift_times(edit.shift)} wasn’t accepted."
     alert_users([edit.worker.id], AlertKind.CORRECTION_DECLINED, edit.shift.id, alert_body, now=edit.now)
     return edit.load_detail()

@@ -51,8 +51,8 @@ def test_only_the_overdue_alert_is_sent_after_an_outage(coordinator, reportable_
     run_periodic_task_at("2027-03-09 09:00")
 
     assert [alert.body for alert in list_alerts(coordinator)] == [
-        "An incident's 24-hour notification is overdue. It was due by 08:00 on Tue 9 March. "
-        "Send it through the Commission's portal, then record it in Rosella."
+        "An incident’s 24-hour notification is overdue. It was due by 08:00 on Tue 9 March. "
+        "Send it through the Commission’s portal, then record it in Rosella."
     ]
 
 
