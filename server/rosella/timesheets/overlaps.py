@@ -24,13 +24,6 @@ from rosella.timesheets.schemas import ClockTimes, OverlappingEntry
 MAX_ENTRY_DURATION = CLOCK_IN_LEAD + timedelta(hours=MAX_SHIFT_HOURS) + CLOCK_OUT_GRACE
 
 OtherEntry = aliased(TimesheetEntry, name="other_entries")
-OtherShift = aliased(Shift, name="other_shifts")
-
-# An entry that is still open counts until its rostered end.
-OTHER_END = func.coalesce(
-    OtherEntry.clocked_out_at,
-    select(OtherShift.end).where(OtherShift.id == OtherEntry.shift_id).scalar_subquery(),
-)
 
 
 def describe_entry(entry: TimesheetEntry) -> OverlappingEntry:
@@ -52,12 +45,15 @@ class HoursOverlapError(RuleError):
         )
 
 
-def match_other_entries(start: SqlInstant, end: SqlInstant) -> ColumnElement[bool]:
+def match_other_entries(
+    start: SqlInstant, end: SqlInstant, *, open_entry_end: SqlInstant
+) -> ColumnElement[bool]:
+    other_end = func.coalesce(OtherEntry.clocked_out_at, open_entry_end)
     earliest_start = func.strftime("%Y-%m-%dT%H:%M", start, f"-{MAX_ENTRY_DURATION.total_seconds()} seconds")
     return and_(
         # These bounds are implied by the last condition, but let SQLite use the index on `clocked_in_at`.
         OtherEntry.clocked_in_at.between(earliest_start, end),
-        build_minute(func.max(start, OtherEntry.clocked_in_at)) < build_minute(func.min(end, OTHER_END)),
+        build_minute(func.max(start, OtherEntry.clocked_in_at)) < build_minute(func.min(end, other_end)),
     )
 
 
@@ -66,7 +62,12 @@ IS_BLOCKING_ENTRY = and_(
     OtherEntry.worker_id == TimesheetEntry.worker_id,
     OtherEntry.id != TimesheetEntry.id,
     or_(OtherEntry.approved_by.is_not(None), OtherEntry.clocked_in_at >= TimesheetEntry.clocked_in_at),
-    match_other_entries(TimesheetEntry.clocked_in_at, TimesheetEntry.clocked_out_at),
+    # An open entry blocks whatever its rostered end, so editing its shift cannot make `is_clean` stale.
+    match_other_entries(
+        TimesheetEntry.clocked_in_at,
+        TimesheetEntry.clocked_out_at,
+        open_entry_end=TimesheetEntry.clocked_out_at,
+    ),
 )
 HAS_OVERLAP = exists().where(IS_BLOCKING_ENTRY).correlate_except(OtherEntry)
 
@@ -82,10 +83,17 @@ def select_blocking_entries(entry_ids: list[str]) -> Select[TimesheetEntry]:
 
 
 def validate_no_overlap(shift_id: str, worker_id: str, start: datetime, end: datetime) -> None:
-    statement = select(OtherEntry).where(
-        OtherEntry.worker_id == worker_id,
-        OtherEntry.shift_id != shift_id,
-        match_other_entries(literal(start, UtcDateTime), literal(end, UtcDateTime)),
+    """An entry that is still open counts until its rostered end."""
+    statement = (
+        select(OtherEntry)
+        .join(OtherEntry.shift)
+        .where(
+            OtherEntry.worker_id == worker_id,
+            OtherEntry.shift_id != shift_id,
+            match_other_entries(
+                literal(start, UtcDateTime), literal(end, UtcDateTime), open_entry_end=Shift.end
+            ),
+        )
     )
     if other_entry := db.session.scalar(statement):
         raise HoursOverlapError(other_entry)

@@ -42,6 +42,20 @@ def test_late_synced_clock_in_that_overlaps_clears_the_mark(coordinator_client, 
     assert get_state(coordinator_client, shift) == "needs_attention"
 
 
+def test_open_entry_whose_shift_is_moved_clears_the_mark(coordinator_client, worker, shift):
+    other_shift = create_shift(worker, "2027-03-08 06:00", "2027-03-08 08:00")
+    path = f"/shifts/{other_shift.id}"
+    coordinator_client.patch(path, json={"version": 1, "workerId": None})
+    event_id = send_clock_event(other_shift, "in", "12:50", worker=worker, synced_at="14:00")
+    coordinator_client.post(
+        f"/timesheets/{other_shift.id}/clock-events/accept", json={"clockEventIds": [event_id]}
+    )
+
+    coordinator_client.patch(path, json={"version": 2, "end": "2027-03-08T15:00:00+11:00"})
+
+    assert get_state(coordinator_client, shift) == "needs_attention"
+
+
 def test_correction_with_variance_clears_the_mark(coordinator_client, shift):
     post_correction(coordinator_client, shift, "09:00", "12:00")
 
