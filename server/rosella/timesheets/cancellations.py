@@ -35,7 +35,7 @@ def select_cancellations(query: TimesheetQuery, *, user: User) -> Select[Shift]:
     return shifts
 
 
-def total_cancellations(query: TimesheetQuery, *, user: User) -> tuple[int, int]:
+def sum_cancellations(query: TimesheetQuery, *, user: User) -> tuple[int, int]:
     """Return the number of cancellations and their rostered minutes."""
     statement = select_cancellations(query, user=user).with_only_columns(ROSTERED_MINUTES)
     minutes = db.session.scalars(statement).all()

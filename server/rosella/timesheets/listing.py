@@ -13,7 +13,7 @@ from rosella.models.shift import Shift
 from rosella.models.timesheet import TimesheetEntry
 from rosella.models.user import User
 from rosella.pagination import PAGE_SIZE
-from rosella.timesheets.cancellations import total_cancellations
+from rosella.timesheets.cancellations import sum_cancellations
 from rosella.timesheets.day_types import DayType, split_minutes
 from rosella.timesheets.flags import CLOCKED_MINUTES, ROSTERED_MINUTES
 from rosella.timesheets.holiday_starts import load_holiday_starts
@@ -46,8 +46,8 @@ SORT_KEY_PATTERN = re.compile(r"\d(~[\w:-]+){3}")
 RANK_BY_STATE = {state: index for index, state in enumerate(TimesheetState)}
 
 
-def materialise_rows(rows: AnySelect, now: datetime) -> CTE:
-    """Evaluate each row once, for both the totals and the page."""
+def build_listed_rows(rows: AnySelect, now: datetime) -> CTE:
+    """SQLite evaluates this CTE once, for both the totals and the page."""
     statement = rows.with_only_columns(
         build_state(now).label("state"),
         Shift.start,
@@ -59,7 +59,7 @@ def materialise_rows(rows: AnySelect, now: datetime) -> CTE:
         IS_APPROVED.label("approved"),
         TimesheetEntry.id.concat(TimesheetEntry.version).label("versioned_id"),
     )
-    return statement.cte("listed_rows").prefix_with("MATERIALIZED")
+    return statement.cte("listed_rows")
 
 
 def select_page_keys(listed_rows: CTE, cursor: str | None, user: User) -> AnySelect:
@@ -96,10 +96,10 @@ def compute_digest(totals: AnyRow) -> str:
 
 
 def load_unflagged_digest(rows: AnySelect, now: datetime) -> str:
-    return compute_digest(db.session.execute(select_totals(materialise_rows(rows, now))).one())
+    return compute_digest(db.session.execute(select_totals(build_listed_rows(rows, now))).one())
 
 
-def total_day_types(rows: AnySelect, query: TimesheetQuery, user: User) -> MinutesByDayType:
+def sum_minutes_by_day_type(rows: AnySelect, query: TimesheetQuery, user: User) -> MinutesByDayType:
     holiday_starts = load_holiday_starts(user.organisation, query)
     statement = rows.with_only_columns(TimesheetEntry.clocked_in_at, TimesheetEntry.clocked_out_at)
     minutes: Counter[DayType] = Counter()
@@ -122,11 +122,11 @@ def list_timesheets(query: TimesheetPageQuery, *, user: User, now: datetime) -> 
     if query.cursor and not SORT_KEY_PATTERN.fullmatch(query.cursor):
         raise InvalidInputError({"cursor": "cursor is not the nextCursor of a previous page"})
     rows = select_listed_rows(query, user=user, now=now)
-    listed_rows = materialise_rows(rows, now)
+    listed_rows = build_listed_rows(rows, now)
     page_keys = select_page_keys(listed_rows, query.cursor, user).scalar_subquery().label("page_keys")
     totals = db.session.execute(select_totals(listed_rows).add_columns(page_keys)).one()
     sort_keys = sorted(totals.page_keys)
-    cancellation_count, cancellation_minutes = total_cancellations(query, user=user)
+    cancellation_count, cancellation_minutes = sum_cancellations(query, user=user)
     is_one_worker = query.worker_id or not user.is_coordinator
     return TimesheetListResponse(
         items=load_page_rows(sort_keys[:PAGE_SIZE], user=user, now=now),
@@ -135,7 +135,7 @@ def list_timesheets(query: TimesheetPageQuery, *, user: User, now: datetime) -> 
             **totals._asdict(),
             cancellation_count=cancellation_count,
             cancellation_minutes=cancellation_minutes,
-            minutes_by_day_type=total_day_types(rows, query, user) if is_one_worker else None,
+            minutes_by_day_type=sum_minutes_by_day_type(rows, query, user) if is_one_worker else None,
         ),
         unflagged_digest=compute_digest(totals),
     )

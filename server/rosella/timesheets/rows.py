@@ -51,8 +51,6 @@ AnySelect = Select[*tuple[Any, ...]]
 
 # A column of the subquery in `select_rows`. It differs from `Shift.worker_id` after a reassignment.
 WORKER_ID: ColumnElement[str] = literal_column("row_keys.worker_id")
-# A join on the rowid needs no index lookup.
-SHIFT_ROWID: ColumnElement[int] = literal_column("shifts.rowid")
 
 IS_AWAITING_REVIEW = and_(
     HAS_REVIEW_REASON,
@@ -65,6 +63,7 @@ IS_CORRECTION_REQUESTED = exists().where(
     CorrectionRequest.worker_id == WORKER_ID,
     CorrectionRequest.status == CorrectionRequestStatus.PENDING,
 )
+AWAITS_DECISION = or_(NEEDS_REVIEW, IS_CORRECTION_REQUESTED)
 IS_APPROVED = TimesheetEntry.approved_by.is_not(None)
 IS_FINISHED = TimesheetEntry.clocked_out_at.is_not(None)
 
@@ -86,7 +85,7 @@ def match_flag_or_overlap(now: datetime) -> ColumnElement[bool]:
 def build_state(now: datetime) -> ColumnElement[str]:
     """The first matching case gives the row's `TimesheetState`."""
     return case(
-        (or_(NEEDS_REVIEW, IS_CORRECTION_REQUESTED), TimesheetState.NEEDS_ATTENTION),
+        (AWAITS_DECISION, TimesheetState.NEEDS_ATTENTION),
         (IS_APPROVED, TimesheetState.APPROVED),
         (TimesheetEntry.is_clean, TimesheetState.UNFLAGGED),
         (or_(TimesheetEntry.id.is_(None), match_flag_or_overlap(now)), TimesheetState.NEEDS_ATTENTION),
@@ -109,11 +108,11 @@ def select_rows(
 ) -> AnySelect:
     """Select the rows that `user` may see. The caller chooses columns with `with_only_columns`."""
     is_clocked = Shift.status.in_([ShiftStatus.IN_PROGRESS, ShiftStatus.COMPLETED])
-    rostered_keys = select(SHIFT_ROWID.label("shift_rowid"), Shift.worker_id).where(
+    rostered_keys = select(Shift.id.label("shift_id"), Shift.worker_id).where(
         match_organisation(user), shift_condition, disable_indexes(is_clocked | match_missed_shifts(now))
     )
     reviewed_keys = (
-        select(SHIFT_ROWID, ClockEvent.worker_id)
+        select(ClockEvent.shift_id, ClockEvent.worker_id)
         .join(ClockEvent.shift)
         .where(match_organisation(user), shift_condition, HAS_REVIEW_REASON)
     )
@@ -125,7 +124,7 @@ def select_rows(
     return (
         select(keys)
         .select_from(keys)
-        .join(Shift, keys.c.shift_rowid == SHIFT_ROWID)
+        .join(Shift, Shift.id == keys.c.shift_id)
         .join(Participant, Participant.id == Shift.participant_id)
         .outerjoin(
             TimesheetEntry, and_(TimesheetEntry.shift_id == Shift.id, TimesheetEntry.worker_id == WORKER_ID)
@@ -141,7 +140,7 @@ def match_range(query: TimesheetQuery, organisation: Organisation) -> ColumnElem
 def select_listed_rows(query: TimesheetQuery, *, user: User, now: datetime) -> AnySelect:
     """Leave out a row that has nothing but dismissed clock events."""
     rows = select_rows(match_range(query, user.organisation), query.worker_id, user=user, now=now)
-    return rows.where(or_(TimesheetEntry.id.is_not(None), match_missed_rows(now), NEEDS_REVIEW))
+    return rows.where(or_(TimesheetEntry.id.is_not(None), match_missed_rows(now), AWAITS_DECISION))
 
 
 def join_worker(rows: AnySelect) -> AnySelect:

@@ -11,6 +11,7 @@ from tests.timesheets.factories import (
     list_values,
     post_approval,
     post_correction,
+    post_correction_request,
     read_export,
     send_clock_event,
 )
@@ -71,6 +72,16 @@ def test_dismissed_events_leave_the_list(coordinator_client, worker, shift, canc
     post_review(coordinator_client, "dismiss", shift, worker, cancelled_event_ids, reason="Not worked")
 
     assert get_timesheets(coordinator_client)["items"] == []
+
+
+def test_correction_request_after_a_dismissal_is_listed(
+    coordinator_client, worker_client, worker, shift, cancelled_event_ids
+):
+    post_review(coordinator_client, "dismiss", shift, worker, cancelled_event_ids, reason="Not worked")
+
+    post_correction_request(worker_client, shift)
+
+    assert list_values(coordinator_client, "state") == ["needs_attention"]
 
 
 def test_dismissed_events_stay_stored(coordinator_client, worker, shift, cancelled_event_ids):
