@@ -21,13 +21,17 @@ PHONE_WITHOUT_PLUS_PATTERN = re.compile(r"61[23478]\d{8}")
 AFTER_SUBURB_PATTERN = re.compile(r"\.?$|,|\s+(\d{4}|act|nsw|nt|qld|sa|tas|vic|wa)\b")
 # A failed formula, or a long number whose digits were rounded away.
 SPREADSHEET_ERROR_PATTERN = re.compile(r"#(N/A|NAME\?|[A-Z/0]{3,7}!)|^###+$|^\d([.,]\d+)?[Ee]\+\d+$")
-# Exports and text copied from a web page or a phone's contacts carry these.
-INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ufeff]")
+# Control and formatting characters, which exports and text copied from a web page or a phone carry.
+# Excel stores a control character as an escape such as _x000D_, which openpyxl does not decode.
+INVISIBLE_CHARACTER_PATTERN = re.compile(
+    r"[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]"
+    r"|_x00[01][0-9A-F]_"
+)
 
 
 def clean_text(text: str) -> str:
-    text = unicodedata.normalize("NFC", text).replace("\N{NO-BREAK SPACE}", " ")
     text = INVISIBLE_CHARACTER_PATTERN.sub("", text)
+    text = unicodedata.normalize("NFC", text).replace("\N{NO-BREAK SPACE}", " ")
     text = "\n".join(text.strip().splitlines())
     match = TEXT_GUARD_PATTERN.fullmatch(text)
     return (match[2] or match[1]) if match else text

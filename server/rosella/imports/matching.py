@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Any, Generic, TypeVar
 
 from rosella.fields import remove_whitespace
@@ -38,7 +39,7 @@ class RowMatch(Generic[PersonT]):
     # None for a row that creates a record.
     record: PersonT | None = None
 
-    @property
+    @cached_property
     def changed_values(self) -> dict[str, Any]:
         return {
             field: value

@@ -11,7 +11,7 @@ from openpyxl import load_workbook
 from rosella.errors import ApiError
 from rosella.imports.columns import Column
 from rosella.imports.errors import AmbiguousSheetError, UnreadableWorkbookError, WorkbookTooLargeError
-from rosella.imports.headers import find_header, list_missing_columns
+from rosella.imports.headers import Header, find_header, list_missing_columns
 from rosella.imports.limits import BYTES_PER_MEGABYTE, MAX_COLUMN_COUNT, MAX_UNPACKED_MEGABYTES
 
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -45,23 +45,29 @@ def format_cell(cell: Any) -> str:
     return str(value)
 
 
-def read_sheet_rows(sheet: Any) -> Iterator[list[str]]:
+def read_sheet_rows(sheet: Any, column_count: int) -> Iterator[list[str]]:
     # Some programs record wrong dimensions, at which openpyxl would stop reading.
     sheet.reset_dimensions()
-    for cells in sheet.iter_rows(max_col=MAX_COLUMN_COUNT):
+    for cells in sheet.iter_rows(max_col=column_count):
         yield [format_cell(cell) for cell in cells]
 
 
-def choose_sheet(sheets: list[Any], columns: tuple[Column, ...]) -> Any:
-    """Return the only sheet with the required columns, or else the closest match."""
-    headers = {sheet: find_header(read_sheet_rows(sheet), columns) for sheet in sheets}
+def choose_sheet(sheets: list[Any], columns: tuple[Column, ...]) -> tuple[Any, Header]:
+    """Return the only sheet with the required columns, or else the closest match, and its header."""
+    headers = {sheet: find_header(read_sheet_rows(sheet, MAX_COLUMN_COUNT), columns) for sheet in sheets}
     complete_sheets = [sheet for sheet in sheets if not list_missing_columns(headers[sheet], columns)]
     if len(complete_sheets) > 1:
         sheet_names = [sheet.title for sheet in complete_sheets]
         raise AmbiguousSheetError(
             f"sheet_names={sheet_names} all have the required columns; keep one", sheet_names=sheet_names
         )
-    return max(complete_sheets or sheets, key=lambda sheet: len(headers[sheet].field_by_index))
+    chosen_sheet = max(complete_sheets or sheets, key=lambda sheet: len(headers[sheet].field_by_index))
+    return chosen_sheet, headers[chosen_sheet]
+
+
+def count_header_cells(header: Header) -> int:
+    """Leave out the empty cells with which openpyxl pads a row."""
+    return max((index for index, cell in enumerate(header.cells) if cell), default=0) + 1
 
 
 def read_xlsx_rows(content: bytes, columns: tuple[Column, ...]) -> Iterator[list[str]]:
@@ -69,7 +75,8 @@ def read_xlsx_rows(content: bytes, columns: tuple[Column, ...]) -> Iterator[list
         validate_unpacked_size(content)
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
         visible_sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-        yield from read_sheet_rows(choose_sheet(visible_sheets, columns))
+        sheet, header = choose_sheet(visible_sheets, columns)
+        yield from read_sheet_rows(sheet, column_count=count_header_cells(header))
     except ApiError:
         raise
     except Exception as error:

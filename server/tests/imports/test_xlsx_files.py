@@ -38,6 +38,20 @@ def test_leading_zeros_of_a_number_format_are_kept():
     assert list_worker_values(save_workbook(workbook))[0]["payroll_id"] == "00042"
 
 
+def test_escaped_carriage_return_is_removed():
+    workbook = build_workbook(Staff=STAFF_ROWS)
+    workbook["Staff"]["A2"] = "Zoë_x000D_\nLee"
+
+    assert list_worker_values(save_workbook(workbook)) == [STAFF_VALUES]
+
+
+def test_cell_to_the_right_of_the_table_is_ignored():
+    workbook = build_workbook(Staff=STAFF_ROWS)
+    workbook["Staff"]["H3"] = "Updated in March"
+
+    assert list_worker_values(save_workbook(workbook)) == [STAFF_VALUES]
+
+
 def test_sheet_with_the_required_columns_is_chosen():
     workbook = build_workbook(Notes=[["Updated in March"]], Staff=STAFF_ROWS)
 
