@@ -1,11 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, openTab, test } from '../support/fixtures';
+import { pressButton } from '../support/formActions';
 import { choosePhoto, fillIncidentReport, openIncidentForm } from '../support/incidents';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 test('an offline draft with a photo becomes a closed incident', async ({ organisation, openApp, clock }) => {
   const worker = await organisation.addWorker();

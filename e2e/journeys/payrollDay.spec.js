@@ -1,15 +1,11 @@
 import { expect, openTab, test } from '../support/fixtures';
-import { pickTime } from '../support/formActions';
+import { pickTime, pressButton } from '../support/formActions';
 import { clockShift, exportCsvLines } from '../support/timesheets';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function correctToRosteredTimes(page, reason) {
-  await pressButton(page, 'Correct times');
+  await pressButton(page, 'Correct times', { exact: true });
   await page.getByRole('radio', { name: reason }).click();
-  await pressButton(page, 'Save correction');
+  await pressButton(page, 'Save correction', { exact: true });
 }
 
 test('a fortnight with a forgotten clock-out, a missed shift and a request reaches the payroll CSV', async ({
@@ -38,11 +34,11 @@ test('a fortnight with a forgotten clock-out, a missed shift and a request reach
     await pressButton(workerPage, /^Wednesday 17 March with/);
     await pressButton(workerPage, /^Kilometres driven/);
     await workerPage.getByRole('textbox', { name: 'Kilometres' }).fill('12.5');
-    await pressButton(workerPage, 'Save kilometres');
-    await pressButton(workerPage, 'Ask for a correction');
+    await pressButton(workerPage, 'Save kilometres', { exact: true });
+    await pressButton(workerPage, 'Ask for a correction', { exact: true });
     await pickTime(workerPage, 'Clock-out time', '13:40');
     await workerPage.getByRole('textbox', { name: 'Reason' }).fill('Waited for his mum');
-    await pressButton(workerPage, 'Send request');
+    await pressButton(workerPage, 'Send request', { exact: true });
     await expect(workerPage.getByText('Waiting for your coordinator.')).toBeVisible();
   });
 
@@ -50,21 +46,21 @@ test('a fortnight with a forgotten clock-out, a missed shift and a request reach
     await openTab(page, 'Timesheets');
     await pressButton(page, /Tuesday 9 March.*No clock-out/);
     await correctToRosteredTimes(page, 'Forgot to clock out');
-    await pressButton(page, 'Approve');
+    await pressButton(page, 'Approve', { exact: true });
     await pressButton(page, /Sunday 21 March.*Missed/);
     await correctToRosteredTimes(page, 'Flat battery');
-    await pressButton(page, 'Approve');
+    await pressButton(page, 'Approve', { exact: true });
   });
 
   await test.step('the coordinator accepts the request', async () => {
     await pressButton(page, /Wednesday 17 March.*Correction requested/);
-    await pressButton(page, 'Accept');
+    await pressButton(page, 'Accept', { exact: true });
     await expect(page.getByText('40 min longer than rostered.')).toBeVisible();
-    await pressButton(page, 'Approve');
+    await pressButton(page, 'Approve', { exact: true });
     await expect(workerPage.getByText('Hours approved')).toBeVisible();
   });
 
-  await pressButton(page, 'Approve 1 unflagged');
+  await pressButton(page, 'Approve 1 unflagged', { exact: true });
   await expect(page.getByRole('button', { name: 'All approved' })).toBeVisible();
 
   expect(await exportCsvLines(page, 'Payroll')).toEqual([

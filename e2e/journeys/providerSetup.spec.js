@@ -1,5 +1,5 @@
 import { expect, openTab, test } from '../support/fixtures';
-import { pickDate, selectOption } from '../support/formActions';
+import { pickDate, pressButton, selectOption } from '../support/formActions';
 import { chooseCsvFile } from '../support/importActions';
 
 function listNames(firstNames, lastNames) {
@@ -36,26 +36,25 @@ test('a provider imports its people, rosters a series, changes it and covers a w
 }) => {
   test.slow();
   const page = await openApp(organisation.coordinator);
-  const pressButton = (name) => page.getByRole('button', { name }).click();
   const pressRadio = (name) => page.getByRole('radio', { name }).click();
 
   await test.step('import, invite and activate 40 workers', async () => {
     await openTab(page, 'People');
-    await pressButton('Import workers');
+    await pressButton(page, 'Import workers');
     await chooseCsvFile(page, 'staff.csv', WORKER_LINES);
-    await pressButton('Import 40 workers');
-    await pressButton('Invite and activate');
-    await pressButton('Invite 40 workers');
+    await pressButton(page, 'Import 40 workers');
+    await pressButton(page, 'Invite and activate');
+    await pressButton(page, 'Invite 40 workers');
     await expect(page.getByText('40 workers invited and activated')).toBeVisible();
   });
 
   await test.step('import 55 participants', async () => {
     await pressRadio('Participants');
-    await pressButton('Import participants');
+    await pressButton(page, 'Import participants');
     await chooseCsvFile(page, 'clients.csv', PARTICIPANT_LINES);
-    await pressButton('Import 55 participants');
+    await pressButton(page, 'Import 55 participants');
     await expect(page.getByText('55 participants added')).toBeVisible();
-    await pressButton('Done');
+    await pressButton(page, 'Done');
   });
 
   await test.step('create a weekly series', async () => {
@@ -65,37 +64,37 @@ test('a provider imports its people, rosters a series, changes it and covers a w
     await selectOption(page, 'Worker', 'Aisha Khan');
     await pressRadio('Weekly');
     await pickDate(page, 'Until', '2027-04-05');
-    await pressButton('Save shift');
+    await pressButton(page, 'Save shift');
     await expect(page.getByText('5 shifts created')).toBeVisible();
   });
 
   await test.step('reassign it from 29 March', async () => {
     await pickDate(page, '8 – 14 March', '2027-03-29');
-    await pressButton('Aisha Khan, Monday 29 March: 09:00');
+    await pressButton(page, 'Aisha Khan, Monday 29 March: 09:00');
     await selectOption(page, 'Worker', 'Aisha Lee');
-    await pressButton('Save shift');
-    await pressButton('This and following');
+    await pressButton(page, 'Save shift');
+    await pressButton(page, 'This and following');
     await expect(page.getByText('2 shifts saved')).toBeVisible();
   });
 
   await test.step('record a week of time off', async () => {
     await openTab(page, 'People');
     await pressRadio('Workers');
-    await pressButton('aisha.khan@example.org');
-    await pressButton('Time off');
-    await pressButton('Add time off');
+    await pressButton(page, 'aisha.khan@example.org');
+    await pressButton(page, 'Time off');
+    await pressButton(page, 'Add time off');
     await pickDate(page, 'First day', '2027-03-15');
     await pickDate(page, 'Last day', '2027-03-21');
-    await pressButton('Save time off');
+    await pressButton(page, 'Save time off');
     await expect(page.getByText('1 shift will need cover')).toBeVisible();
-    await pressButton('Confirm time off');
-    await pressButton('Back');
-    await pressButton('Close');
+    await pressButton(page, 'Confirm time off');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Close');
   });
 
   await test.step('cover the shift in that week', async () => {
     await openTab(page, 'Cover');
-    await pressButton('Assign Aisha Patel');
+    await pressButton(page, 'Assign Aisha Patel');
     await page.getByRole('dialog').getByRole('button', { name: 'Assign' }).click();
   });
 

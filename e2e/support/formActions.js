@@ -1,7 +1,11 @@
 const PICKER_INPUT_LABELS = { date: 'Date (YYYY-MM-DD)', time: 'Time (HH:MM)' };
 
+export function pressButton(page, name, { exact } = {}) {
+  return page.getByRole('button', { name, exact }).click();
+}
+
 function openField(page, label) {
-  return page.getByRole('button', { name: new RegExp(`^${label}, `) }).click();
+  return pressButton(page, new RegExp(`^${label}, `));
 }
 
 /** Chooses `optionName` in the sheet of the SelectField or PersonField named `label`. */
