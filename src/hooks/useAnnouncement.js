@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { announceMessage } from '../services/device/screenReader';
 
 /** Has the screen reader speak `message` whenever it changes. iOS has no live regions. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }, [message]);
 }

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { CLOCK_KIND_DISPLAY } from '../constants/labels/clockEvents';
 import { useServices } from '../contexts/ServicesContext';
+import { announceMessage } from '../services/device/screenReader';
 import { getLocalTime } from '../utils/dateTime';
 import { useLocationAccess } from './useLocationAccess';
 import { useQueue } from './useQueue';
@@ -46,7 +46,7 @@ export function useClockRecorder() {
     setTimeout(acceptTaps, DOUBLE_TAP_GUARD_MS);
     haptics.playSuccess();
     const time = getLocalTime(clock.getCurrentTime(), timeZone);
-    AccessibilityInfo.announceForAccessibility(`${CLOCK_KIND_DISPLAY[kind].result} at ${time}`);
+    announceMessage(`${CLOCK_KIND_DISPLAY[kind].result} at ${time}`);
     if (accessStatus === 'undetermined') {
       requestAccess();
     }

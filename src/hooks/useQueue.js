@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../contexts/StoresContext';
 import { isUnsent } from '../utils/queueEntries';
+import { useIncidentDrafts } from './useIncidentDrafts';
+import { usePhotoUploads } from './usePhotoUploads';
 
 export function useQueue(selector) {
   return useStore(useStores().queueStore, selector);
@@ -13,9 +15,12 @@ export function useQueueEntries() {
   return useQueue((state) => state.entries);
 }
 
-/** Returns the number of waiting and rejected entries. */
+/** Counts the waiting and rejected entries, the incident drafts and the photos whose upload failed. */
 export function useUnsentCount() {
-  return useQueue((state) => state.entries.filter(isUnsent).length);
+  const entryCount = useQueue((state) => state.entries.filter(isUnsent).length);
+  const { drafts } = useIncidentDrafts();
+  const { uploads } = usePhotoUploads();
+  return entryCount + drafts.length + uploads.filter(({ error }) => error).length;
 }
 
 export function useEnqueueCaseNote() {

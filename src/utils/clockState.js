@@ -49,6 +49,11 @@ export function getClockState(shift, now) {
   }
 }
 
+/** Returns the status to show, which is 'missed' after the end even if the server has not been reached. */
+export function getWorkerShiftStatus(shift, now) {
+  return getClockState(shift, now) === 'clock_in_closed' ? 'missed' : shift.status;
+}
+
 /** Returns the kind of clock event that a tap at `now` records, or null outside the clock windows. */
 export function getAvailableClockKind(shift, now) {
   return { can_clock_in: 'in', can_clock_out: 'out' }[getClockState(shift, now)] ?? null;

@@ -32,14 +32,14 @@ function formatMinutes(totalMinutes) {
     : `${Math.floor(totalMinutes / minutesInDay)} days`;
 }
 
-/** Returns "8 h 16 min left to notify", "6 days left for the 5-day form" or "Notification overdue by 2 h". */
+/** Returns "8 h 16 min left to notify", "6 days left for the 5-day form" or "Notification 2 h overdue". */
 export function formatCountdown({ kind, dueAt }, now) {
   const remainingMinutes = getMinutesBetween(now, dueAt);
   if (remainingMinutes > 0) {
     return `${formatMinutes(remainingMinutes)} left ${kind === 'form' ? 'for the 5-day form' : 'to notify'}`;
   }
-  const overdueText = kind === 'form' ? '5-day form overdue' : 'Notification overdue';
-  return remainingMinutes === 0 ? overdueText : `${overdueText} by ${formatMinutes(-remainingMinutes)}`;
+  const name = kind === 'form' ? '5-day form' : 'Notification';
+  return remainingMinutes === 0 ? `${name} overdue` : `${name} ${formatMinutes(-remainingMinutes)} overdue`;
 }
 
 function formatDueDate(localDate, today) {

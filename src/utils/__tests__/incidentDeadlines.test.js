@@ -10,7 +10,7 @@ test.each([
   ['2027-03-09 07:40', null, 'Notification overdue'],
   ['2027-03-09 07:40', SENT_AT, '6 days left for the 5-day form'],
   ['2027-03-15 22:00', SENT_AT, '2 h left for the 5-day form'],
-  ['2027-03-19 09:00', SENT_AT, '5-day form overdue by 3 days'],
+  ['2027-03-19 09:00', SENT_AT, '5-day form 3 days overdue'],
 ])('at %s with notifiedAt=%s the countdown is "%s"', (now, notifiedAt, expectedText) => {
   const deadline = getNextDeadline(buildReportableIncident({ notifiedAt }));
 

@@ -73,7 +73,7 @@ describe('the incident detail', () => {
 
     await app.setTime('2027-03-09 09:45');
 
-    expect(screen.getByRole('heading', { name: 'Notification overdue by 2 h 5 min' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Notification 2 h 5 min overdue' })).toBeOnTheScreen();
   });
 
   test('sets an incident under review', async () => {
