@@ -1,5 +1,5 @@
 import { useSnackbar } from '../components/Snackbar';
-import { incidentErrorMessages } from '../constants/errorMessages/incidentErrorMessages';
+import { ERROR_MESSAGES } from '../constants/errorMessages';
 import { useServices } from '../contexts/ServicesContext';
 
 // The server enforces this too, but may drop the connection of a larger upload, which looks retryable.
@@ -15,7 +15,7 @@ export function usePhotoPicker({ limit, onPick }) {
     // Some Android galleries ignore the selection limit.
     const acceptedFiles = smallFiles.slice(0, limit);
     if (smallFiles.length < pickedFiles.length) {
-      showSnackbar(incidentErrorMessages.image_too_large);
+      showSnackbar(ERROR_MESSAGES.image_too_large);
     } else if (acceptedFiles.length < smallFiles.length) {
       showSnackbar(`There was only room for ${limit} more.`);
     }

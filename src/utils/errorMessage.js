@@ -1,6 +1,5 @@
-import { errorMessages } from '../constants/errorMessages';
+import { ERROR_MESSAGES } from '../constants/errorMessages';
 
-const SERVER_ERROR_MESSAGE = 'Rosella is having trouble right now. Try again in a moment.';
 const DEFAULT_ERROR_MESSAGE = 'That didn’t work. Please try again.';
 
 /**
@@ -8,9 +7,9 @@ const DEFAULT_ERROR_MESSAGE = 'That didn’t work. Please try again.';
  * Pass `timeZone` where the text can name a time.
  */
 export function getErrorMessage(error, { timeZone } = {}) {
-  const message = errorMessages[error.code];
+  const message = ERROR_MESSAGES[error.code];
   if (typeof message === 'function') {
     return message(error.details, { timeZone });
   }
-  return message ?? (error.status >= 500 ? SERVER_ERROR_MESSAGE : DEFAULT_ERROR_MESSAGE);
+  return message ?? (error.status >= 500 ? ERROR_MESSAGES.service_unavailable : DEFAULT_ERROR_MESSAGE);
 }

@@ -1,6 +1,30 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { ApiError } from '../../services/api/ApiError';
+import { zClockMismatch, zIneligibilityCode } from '../../services/api/generated/schemas';
 import { getErrorMessage } from '../errorMessage';
 import { setFieldErrors } from '../fieldErrors';
+
+const SERVER_DIRECTORY = 'server/rosella';
+const TRANSPORT_CODES = ['network', 'timeout', 'unexpected_response'];
+const MONITORING_CODE = 'background_unhealthy';
+
+/** Returns the `code` attribute of each server error class, and the enums whose values serve as codes. */
+function listServerCodes() {
+  const source = readdirSync(SERVER_DIRECTORY, { recursive: true })
+    .filter((path) => path.endsWith('.py'))
+    .map((path) => readFileSync(`${SERVER_DIRECTORY}/${path}`, 'utf8'))
+    .join('\n');
+  const classCodes = Array.from(source.matchAll(/^ {4}code = "(\w+)"$/gm), ([, code]) => code);
+  return [...classCodes, ...zClockMismatch.options, ...zIneligibilityCode.options];
+}
+
+test('has text for exactly the codes that a request can fail with', () => {
+  const expectedCodes = [...TRANSPORT_CODES, ...listServerCodes().filter((code) => code !== MONITORING_CODE)];
+
+  expect(new Set(Object.keys(ERROR_MESSAGES).sort())).toEqual(new Set(expectedCodes.sort()));
+});
 
 test('hides the text of an error that is not from the API', () => {
   expect(getErrorMessage(new TypeError('x is undefined'))).toBe('That didn’t work. Please try again.');
