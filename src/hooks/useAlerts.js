@@ -1,14 +1,15 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
 import { listAlerts, markAlertsRead } from '../services/api/alerts';
+import { flattenPages, PAGING_OPTIONS } from '../services/cache/paging';
+import { useApiMutation } from './useApiMutation';
 
 const ALERTS_KEY = ['alerts'];
 
 const selectUnreadCount = ({ pages }) => pages[0].unreadCount;
 const selectNewestAlerts = ({ pages }) => pages[0].items;
-const selectAllAlerts = ({ pages }) => pages.flatMap(({ items }) => items);
 const keepFirstPage = (data) =>
   data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 
@@ -17,8 +18,7 @@ function useAlertsQuery(select) {
   return useInfiniteQuery({
     queryKey: ALERTS_KEY,
     queryFn: ({ pageParam }) => listAlerts(httpClient, { cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...PAGING_OPTIONS,
     select,
     meta: { persist: true },
   });
@@ -36,7 +36,7 @@ export function useAlertFeed() {
     };
   }, [queryClient]);
 
-  return useAlertsQuery(selectAllAlerts);
+  return useAlertsQuery(flattenPages);
 }
 
 /** Returns the feed's first page, or undefined until it has loaded. */
@@ -50,10 +50,5 @@ export function useUnreadAlertCount() {
 
 /** `mutate({ ids })` marks those alerts as read, and `mutate({})` marks all. */
 export function useMarkAlertsRead() {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => markAlertsRead(httpClient, body),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ALERTS_KEY }),
-  });
+  return useApiMutation(markAlertsRead, { changeType: 'alert', waitsForRefetch: true });
 }

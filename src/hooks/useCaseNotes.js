@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import {
@@ -8,7 +8,9 @@ import {
   listRecentCaseNotes,
   updateCaseNote,
 } from '../services/api/caseNotes';
+import { flattenPages, PAGING_OPTIONS } from '../services/cache/paging';
 import { matchesNoteFilters, mergePendingNotes } from '../utils/caseNotes';
+import { useApiMutation } from './useApiMutation';
 import { usePendingCaseNotes } from './useQueue';
 import { useSession } from './useSession';
 
@@ -19,16 +21,20 @@ const caseNoteKeys = {
   getDetail: (caseNoteId) => ['caseNotes', 'detail', caseNoteId],
 };
 
-function flattenPages(data) {
-  return data?.pages.flatMap((page) => page.items) ?? [];
-}
-
 export function getRecentCaseNotesQueryOptions(httpClient, participantId) {
   return {
     queryKey: caseNoteKeys.getRecent(participantId),
     queryFn: () => listRecentCaseNotes(httpClient, participantId),
     meta: { persist: true },
   };
+}
+
+/** Adds a sent note to the persisted recent notes, because the connection can drop before the refetch. */
+export function writeNewNoteToCache(queryClient, caseNote) {
+  queryClient.setQueryData(
+    caseNoteKeys.getRecent(caseNote.participantId),
+    (caseNotes) => caseNotes && [caseNote, ...caseNotes.filter(({ id }) => id !== caseNote.id)],
+  );
 }
 
 /** Returns a participant's latest notes, which are kept for offline use, with the user's queued ones. */
@@ -55,8 +61,7 @@ export function usePagedCaseNotes({ participantId, category, search }) {
   const query = useInfiniteQuery({
     queryKey: caseNoteKeys.getPages(params),
     queryFn: ({ pageParam }) => listCaseNotes(httpClient, { ...params, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...PAGING_OPTIONS,
   });
   const pendingNotes = usePendingCaseNotes(participantId).filter((note) => matchesNoteFilters(note, params));
   return { query, caseNotes: mergePendingNotes(flattenPages(query.data), pendingNotes, user) };
@@ -85,22 +90,18 @@ export function useCaseNote({ participantId, caseNoteId }) {
 }
 
 export function useUpdateCaseNote(caseNoteId) {
-  const { httpClient } = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (values) => updateCaseNote(httpClient, caseNoteId, values),
-    onSuccess(caseNote) {
-      queryClient.setQueryData(caseNoteKeys.getDetail(caseNoteId), caseNote);
-      return queryClient.invalidateQueries({ queryKey: caseNoteKeys.lists });
-    },
+  return useApiMutation((httpClient, values) => updateCaseNote(httpClient, caseNoteId, values), {
+    changeType: 'case_note',
+    waitsForRefetch: true,
+    onSuccess: (caseNote) => queryClient.setQueryData(caseNoteKeys.getDetail(caseNoteId), caseNote),
   });
 }
 
+/** Refetches only the lists: the note's own 404 would replace the editor before it closes. */
 export function useDeleteCaseNote(caseNoteId) {
-  const { httpClient } = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => deleteCaseNote(httpClient, caseNoteId),
+  return useApiMutation((httpClient) => deleteCaseNote(httpClient, caseNoteId), {
     onSuccess: () => queryClient.invalidateQueries({ queryKey: caseNoteKeys.lists }),
   });
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import {
@@ -10,7 +10,7 @@ import {
 } from '../services/api/cover';
 import { sendOffers } from '../services/api/offers';
 import { updateShift } from '../services/api/shifts';
-import { shiftKeys } from './useShifts';
+import { useApiMutation } from './useApiMutation';
 
 export const COVER_KEY = ['cover'];
 
@@ -42,42 +42,27 @@ export function useCandidates(shiftId) {
   });
 }
 
-// These mutations take `onSuccess` here, not in `mutate`, which skips it once a live update has
-// unmounted the caller.
-
-export function useReportUnavailability(shift, { onSuccess }) {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (values) =>
-      reportUnavailability(httpClient, shift.id, { ...values, workerId: shift.workerId }),
-    onSuccess,
-    onSettled() {
-      queryClient.invalidateQueries({ queryKey: shiftKeys.all });
-      queryClient.invalidateQueries({ queryKey: COVER_KEY });
+export function useReportUnavailability({ id, workerId }, { onSuccess }) {
+  return useApiMutation(
+    (httpClient, values) => reportUnavailability(httpClient, id, { ...values, workerId }),
+    {
+      changeType: 'shift',
+      onSuccess,
     },
+  );
+}
+
+export function useSendOffers({ id }, { onSuccess }) {
+  return useApiMutation((httpClient) => sendOffers(httpClient, id), {
+    changeType: 'offer',
+    waitsForRefetch: true,
+    onSuccess,
   });
 }
 
-export function useSendOffers(shift, { onSuccess }) {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => sendOffers(httpClient, shift.id),
+export function useAssignWorker({ id, version }, { onSuccess }) {
+  return useApiMutation((httpClient, workerId) => updateShift(httpClient, id, { version, workerId }), {
+    changeType: 'shift',
     onSuccess,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: COVER_KEY }),
-  });
-}
-
-export function useAssignWorker(shift, { onSuccess }) {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (workerId) => updateShift(httpClient, shift.id, { version: shift.version, workerId }),
-    onSuccess,
-    onSettled() {
-      queryClient.invalidateQueries({ queryKey: shiftKeys.all });
-      queryClient.invalidateQueries({ queryKey: COVER_KEY });
-    },
   });
 }

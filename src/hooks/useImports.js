@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
 import { ApiError } from '../services/api/ApiError';
 import { importPeople } from '../services/api/imports';
+import { useApiMutation } from './useApiMutation';
 
 // The server applies the same limit, but only after the whole file has crossed a mobile connection.
 const MAX_FILE_MEGABYTES = 5;
@@ -61,13 +62,12 @@ export function useImportPreview(kind, file) {
 }
 
 export function useImport(kind) {
-  const services = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (file) => uploadFile(services, { kind, file, dryRun: false }),
-    onSuccess() {
-      queryClient.invalidateQueries({ queryKey: ['shifts'] });
-      return queryClient.invalidateQueries({ queryKey: [kind === 'workers' ? 'users' : 'participants'] });
+  const { files } = useServices();
+  return useApiMutation(
+    (httpClient, file) => uploadFile({ httpClient, files }, { kind, file, dryRun: false }),
+    {
+      changeType: kind === 'workers' ? 'user' : 'participant',
+      waitsForRefetch: true,
     },
-  });
+  );
 }

@@ -1,9 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import { acceptOffer, declineOffer, listOffers } from '../services/api/offers';
 import { isOfferOpen } from '../utils/offerRows';
-import { shiftKeys } from './useShifts';
+import { useApiMutation } from './useApiMutation';
 
 export const OFFERS_KEY = ['offers'];
 
@@ -23,7 +23,6 @@ export function useOpenOfferCount() {
 
 /** `mutate('accept')` or `mutate('decline')` answers the offer. */
 export function useOfferResponse(offerId, { onSuccess }) {
-  const { httpClient } = useServices();
   const queryClient = useQueryClient();
 
   function setOutcome(outcome) {
@@ -32,9 +31,12 @@ export function useOfferResponse(offerId, { onSuccess }) {
     );
   }
 
-  return useMutation({
-    mutationFn: (response) =>
-      response === 'accept' ? acceptOffer(httpClient, offerId) : declineOffer(httpClient, offerId),
+  function sendResponse(httpClient, response) {
+    return response === 'accept' ? acceptOffer(httpClient, offerId) : declineOffer(httpClient, offerId);
+  }
+
+  return useApiMutation(sendResponse, {
+    changeType: 'shift',
     onSuccess(_data, response) {
       setOutcome(response === 'accept' ? 'assigned' : 'declined');
       onSuccess(response);
@@ -43,10 +45,6 @@ export function useOfferResponse(offerId, { onSuccess }) {
       if (error.code === 'already_covered') {
         setOutcome('already_covered');
       }
-    },
-    onSettled() {
-      queryClient.invalidateQueries({ queryKey: OFFERS_KEY });
-      queryClient.invalidateQueries({ queryKey: shiftKeys.all });
     },
   });
 }

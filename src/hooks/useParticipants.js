@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import {
@@ -8,9 +8,7 @@ import {
   setParticipantActive,
   updateParticipant,
 } from '../services/api/participants';
-
-// These resources show a participant's name or address, or depend on their status.
-const AFFECTED_RESOURCES = ['shifts', 'cover', 'timesheets'];
+import { useApiMutation } from './useApiMutation';
 
 export function getParticipantQueryOptions(httpClient, participantId) {
   return {
@@ -29,26 +27,16 @@ export function useParticipants(queryOptions) {
   });
 }
 
-export function useParticipant(participantId, queryOptions) {
+export function useParticipant(participantId) {
   const { httpClient } = useServices();
   return useQuery({
     ...getParticipantQueryOptions(httpClient, participantId),
     enabled: Boolean(participantId),
-    ...queryOptions,
   });
 }
 
 function useParticipantMutation(sendChange, { onSuccess } = {}) {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables) => sendChange(httpClient, variables),
-    onSuccess() {
-      onSuccess?.();
-      AFFECTED_RESOURCES.forEach((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
-      return queryClient.invalidateQueries({ queryKey: ['participants'] });
-    },
-  });
+  return useApiMutation(sendChange, { changeType: 'participant', waitsForRefetch: true, onSuccess });
 }
 
 /** Updates the participant, or creates one when `participantId` is undefined. */
@@ -60,7 +48,6 @@ export function useSaveParticipant(participantId) {
   );
 }
 
-/** `callbacks.onSuccess` runs even though the change unmounts the calling component. */
 export function useSetParticipantActive(participantId, callbacks) {
   return useParticipantMutation(
     (httpClient, isActive) => setParticipantActive(httpClient, participantId, isActive),

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import {
@@ -7,6 +7,7 @@ import {
   removePublicHoliday,
   restorePublicHoliday,
 } from '../services/api/publicHolidays';
+import { useApiMutation } from './useApiMutation';
 import { useSession } from './useSession';
 
 export function usePublicHolidays(year) {
@@ -19,15 +20,7 @@ export function usePublicHolidays(year) {
 }
 
 function usePublicHolidayMutation(sendChange) {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables) => sendChange(httpClient, variables),
-    onSuccess() {
-      queryClient.invalidateQueries({ queryKey: ['incidents'] });
-      return queryClient.invalidateQueries({ queryKey: ['publicHolidays'] });
-    },
-  });
+  return useApiMutation(sendChange, { changeType: 'organisation', waitsForRefetch: true });
 }
 
 export function useAddPublicHoliday() {

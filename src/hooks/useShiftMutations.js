@@ -1,6 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { useServices } from '../contexts/ServicesContext';
 import { cancelShift, createShift, deleteShift, updateShift } from '../services/api/shifts';
 import {
   cancelShiftSeries,
@@ -8,26 +7,18 @@ import {
   extendShiftSeries,
   updateShiftSeries,
 } from '../services/api/shiftSeries';
+import { useApiMutation } from './useApiMutation';
 import { writeShiftToCache } from './useShifts';
-
-const AFFECTED_RESOURCES = ['shifts', 'cover', 'timesheets'];
 
 /** `sendChange` resolves to `{ shift }` for one shift, or to `{ seriesResult }` for several. */
 function useShiftMutation(sendChange) {
-  const { httpClient } = useServices();
   const queryClient = useQueryClient();
 
-  return useMutation({
-    mutationFn: (variables) => sendChange(httpClient, variables),
+  return useApiMutation(sendChange, {
+    changeType: 'shift',
     onSuccess({ shift }) {
       if (shift) {
         writeShiftToCache(queryClient, shift);
-      }
-    },
-    // A refusal also refetches, since it often means that the cached shifts are out of date.
-    onSettled(_result, error) {
-      if (!error?.isRetryable) {
-        AFFECTED_RESOURCES.forEach((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
       }
     },
   });

@@ -4,7 +4,6 @@ import { useServices } from '../contexts/ServicesContext';
 import { getShift, listShifts } from '../services/api/shifts';
 
 export const shiftKeys = {
-  all: ['shifts'],
   lists: ['shifts', 'list'],
   // The key holds no dates, so a cold start on a later day finds the persisted list.
   workerRoster: ['shifts', 'list', 'workerRoster'],
@@ -16,9 +15,9 @@ export function getShiftListQueryOptions(httpClient, params) {
   return { queryKey: shiftKeys.getList(params), queryFn: () => listShifts(httpClient, params) };
 }
 
-export function useShifts(params, queryOptions) {
+export function useShifts(params) {
   const { httpClient } = useServices();
-  return useQuery({ ...getShiftListQueryOptions(httpClient, params), ...queryOptions });
+  return useQuery(getShiftListQueryOptions(httpClient, params));
 }
 
 export function useShift(shiftId, queryOptions) {

@@ -1,8 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import { addIncidentUpdate, createIncident } from '../services/api/incidents';
 import { describeReportChanges } from '../utils/incidentText';
+import { useApiMutation } from './useApiMutation';
+import { useContentId } from './useContentId';
 import { useIncidentDrafts } from './useIncidentDrafts';
 import { writeIncidentToCache } from './useIncidents';
 import { usePhotoUploads } from './usePhotoUploads';
@@ -10,20 +12,23 @@ import { useTimeZone } from './useTimeZone';
 
 /** A mutation of `{ report, participantName, photos }` that sends the report, then queues its photos. */
 export function useSubmitIncident() {
-  const { httpClient, crashReporter } = useServices();
+  const { crashReporter } = useServices();
   const queryClient = useQueryClient();
   const timeZone = useTimeZone();
   const { removeDraft } = useIncidentDrafts();
   const { enqueuePhotos } = usePhotoUploads();
+  const getContentId = useContentId();
 
-  return useMutation({
-    async mutationFn({ report, participantName }) {
-      const incident = await createIncident(httpClient, report);
-      // The two differ when an earlier attempt was stored, its response was lost, and the draft was then
-      // edited. A report is never edited, so the differences become an update.
-      const body = describeReportChanges({ ...report, participantName }, incident, timeZone);
-      return body ? addIncidentUpdate(httpClient, incident.id, { body }) : incident;
-    },
+  async function sendReport(httpClient, { report, participantName }) {
+    const incident = await createIncident(httpClient, report);
+    // The two differ when an earlier attempt was stored, its response was lost, and the draft was then
+    // edited. A report is never edited, so the differences become an update.
+    const body = describeReportChanges({ ...report, participantName }, incident, timeZone);
+    return body ? addIncidentUpdate(httpClient, incident.id, { id: getContentId(body), body }) : incident;
+  }
+
+  return useApiMutation(sendReport, {
+    changeType: 'incident',
     async onSuccess(incident, { photos }) {
       writeIncidentToCache(queryClient, incident);
       await enqueuePhotos(incident.id, photos);

@@ -1,9 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import { createTimeOff, deleteTimeOff, listTimeOff, previewTimeOff } from '../services/api/timeOff';
-
-const AFFECTED_RESOURCES = ['timeOff', 'shifts', 'cover', 'offers'];
+import { useApiMutation } from './useApiMutation';
 
 /** Without `workerId`, it lists every worker's time off. */
 export function useTimeOff(workerId) {
@@ -15,26 +14,13 @@ export function useTimeOff(workerId) {
 }
 
 export function usePreviewTimeOff() {
-  const { httpClient } = useServices();
-  return useMutation({ mutationFn: (values) => previewTimeOff(httpClient, values) });
-}
-
-function useTimeOffMutation(sendChange, onSuccess) {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables) => sendChange(httpClient, variables),
-    onSuccess,
-    onSettled() {
-      AFFECTED_RESOURCES.forEach((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
-    },
-  });
+  return useApiMutation(previewTimeOff);
 }
 
 export function useCreateTimeOff({ onSuccess }) {
-  return useTimeOffMutation(createTimeOff, onSuccess);
+  return useApiMutation(createTimeOff, { changeType: 'time_off', onSuccess });
 }
 
 export function useDeleteTimeOff({ onSuccess }) {
-  return useTimeOffMutation(deleteTimeOff, onSuccess);
+  return useApiMutation(deleteTimeOff, { changeType: 'time_off', onSuccess });
 }

@@ -1,18 +1,19 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import * as timesheetsApi from '../services/api/timesheets';
+import { flattenPages, PAGING_OPTIONS } from '../services/cache/paging';
+import { useApiMutation } from './useApiMutation';
 
 function usePagedQuery(listName, listPage, { from, to, workerId }, queryOptions) {
   const { httpClient } = useServices();
   const query = useInfiniteQuery({
     queryKey: ['timesheets', listName, { from, to, workerId }],
     queryFn: ({ pageParam }) => listPage(httpClient, { from, to, workerId, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...PAGING_OPTIONS,
     ...queryOptions,
   });
-  return { query, items: query.data?.pages.flatMap((page) => page.items) ?? [] };
+  return { query, items: flattenPages(query.data) };
 }
 
 /** Returns the loaded rows. `totals` and `unflaggedDigest` are undefined until the first page arrives. */
@@ -43,37 +44,23 @@ export function useShiftHistory(shiftId) {
   });
 }
 
-/** `onSaved` runs after the refetch, even if that unmounts the caller. A callback of `mutate` would not. */
-function useTimesheetMutation(sendChange, onSaved) {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  const refetchTimesheets = () => queryClient.invalidateQueries({ queryKey: ['timesheets'] });
-
-  return useMutation({
-    mutationFn: (variables) => sendChange(httpClient, variables),
-    async onSuccess() {
-      queryClient.invalidateQueries({ queryKey: ['shifts'] });
-      await refetchTimesheets();
-      onSaved?.();
-    },
-    // A refusal can mean that the entry changed, and the next attempt needs its new version.
-    onError: (error) => error.status === 409 && refetchTimesheets(),
-  });
+function useTimesheetMutation(sendChange, onSuccess) {
+  return useApiMutation(sendChange, { changeType: 'timesheet', waitsForRefetch: true, onSuccess });
 }
 
 export const useSetApproval = () => useTimesheetMutation(timesheetsApi.setApproval);
 export const useApproveUnflagged = () => useTimesheetMutation(timesheetsApi.approveUnflagged);
 export const useUndoApproval = () => useTimesheetMutation(timesheetsApi.undoApproval);
-export const useCorrectTimes = (onSaved) => useTimesheetMutation(timesheetsApi.correctTimes, onSaved);
-export const useRequestCorrection = (onSaved) =>
-  useTimesheetMutation(timesheetsApi.requestCorrection, onSaved);
-export const useAcceptCorrectionRequest = (onSaved) =>
-  useTimesheetMutation(timesheetsApi.acceptCorrectionRequest, onSaved);
-export const useDeclineCorrectionRequest = (onSaved) =>
-  useTimesheetMutation(timesheetsApi.declineCorrectionRequest, onSaved);
-export const useAcceptClockEvents = (onSaved) =>
-  useTimesheetMutation(timesheetsApi.acceptClockEvents, onSaved);
-export const useDismissClockEvents = (onSaved) =>
-  useTimesheetMutation(timesheetsApi.dismissClockEvents, onSaved);
-export const useSetKilometres = (onSaved) => useTimesheetMutation(timesheetsApi.setKilometres, onSaved);
-export const useAdoptLocation = (onSaved) => useTimesheetMutation(timesheetsApi.adoptLocation, onSaved);
+export const useCorrectTimes = (onSuccess) => useTimesheetMutation(timesheetsApi.correctTimes, onSuccess);
+export const useRequestCorrection = (onSuccess) =>
+  useTimesheetMutation(timesheetsApi.requestCorrection, onSuccess);
+export const useAcceptCorrectionRequest = (onSuccess) =>
+  useTimesheetMutation(timesheetsApi.acceptCorrectionRequest, onSuccess);
+export const useDeclineCorrectionRequest = (onSuccess) =>
+  useTimesheetMutation(timesheetsApi.declineCorrectionRequest, onSuccess);
+export const useAcceptClockEvents = (onSuccess) =>
+  useTimesheetMutation(timesheetsApi.acceptClockEvents, onSuccess);
+export const useDismissClockEvents = (onSuccess) =>
+  useTimesheetMutation(timesheetsApi.dismissClockEvents, onSuccess);
+export const useSetKilometres = (onSuccess) => useTimesheetMutation(timesheetsApi.setKilometres, onSuccess);
+export const useAdoptLocation = (onSuccess) => useTimesheetMutation(timesheetsApi.adoptLocation, onSuccess);

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
 import {
@@ -10,35 +10,24 @@ import {
   setUserActive,
   updateUser,
 } from '../services/api/users';
+import { useApiMutation } from './useApiMutation';
 
-// These resources show a user's name or depend on their status.
-const AFFECTED_RESOURCES = ['me', 'shifts', 'cover', 'timesheets'];
-
-export function useUsers(queryOptions) {
+export function useUsers() {
   const { httpClient } = useServices();
-  return useQuery({ queryKey: ['users', 'list'], queryFn: () => listUsers(httpClient), ...queryOptions });
+  return useQuery({ queryKey: ['users', 'list'], queryFn: () => listUsers(httpClient) });
 }
 
-export function useUser(userId, queryOptions) {
+export function useUser(userId) {
   const { httpClient } = useServices();
   return useQuery({
     queryKey: ['users', 'detail', userId],
     queryFn: () => getUser(httpClient, userId),
     enabled: Boolean(userId),
-    ...queryOptions,
   });
 }
 
 function useUserMutation(sendChange) {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables) => sendChange(httpClient, variables),
-    onSuccess() {
-      AFFECTED_RESOURCES.forEach((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
-      return queryClient.invalidateQueries({ queryKey: ['users'] });
-    },
-  });
+  return useApiMutation(sendChange, { changeType: 'user', waitsForRefetch: true });
 }
 
 /** Updates the user, or creates and invites one when `userId` is undefined. */

@@ -1,5 +1,5 @@
 import { zCaseNoteListResponse, zCaseNoteResponse } from './generated/schemas';
-import { downloadCsv, sendRequest } from './httpClient';
+import { downloadCsv, requestItems, sendRequest } from './httpClient';
 
 /**
  * Returns one page of a participant's notes, newest first.
@@ -15,19 +15,21 @@ export function listCaseNotes(httpClient, params) {
   });
 }
 
-export async function listRecentCaseNotes(httpClient, participantId) {
-  const page = await sendRequest(httpClient, {
+export function listRecentCaseNotes(httpClient, participantId) {
+  return requestItems(httpClient, {
     method: 'GET',
     url: '/case-notes/recent',
     params: { participantId },
     schema: zCaseNoteListResponse,
   });
-  return page.items;
 }
 
 export function getCaseNote(httpClient, caseNoteId) {
-  const url = `/case-notes/${caseNoteId}`;
-  return sendRequest(httpClient, { method: 'GET', url, schema: zCaseNoteResponse });
+  return sendRequest(httpClient, {
+    method: 'GET',
+    url: `/case-notes/${caseNoteId}`,
+    schema: zCaseNoteResponse,
+  });
 }
 
 /** A repeated `data.id` returns the stored note. Screens enqueue a new note instead of calling this. */
@@ -36,8 +38,12 @@ export function createCaseNote(httpClient, data) {
 }
 
 export function updateCaseNote(httpClient, caseNoteId, data) {
-  const url = `/case-notes/${caseNoteId}`;
-  return sendRequest(httpClient, { method: 'PATCH', url, data, schema: zCaseNoteResponse });
+  return sendRequest(httpClient, {
+    method: 'PATCH',
+    url: `/case-notes/${caseNoteId}`,
+    data,
+    schema: zCaseNoteResponse,
+  });
 }
 
 export function deleteCaseNote(httpClient, caseNoteId) {

@@ -6,7 +6,7 @@ import {
   zEligibilityResponse,
   zUnavailabilityResponse,
 } from './generated/schemas';
-import { sendRequest } from './httpClient';
+import { requestItems, sendRequest } from './httpClient';
 
 /** @param {{ workerId: string, start: string, end: string, shiftId?: string }} params */
 export function checkEligibility(httpClient, params) {
@@ -20,8 +20,12 @@ export function checkEligibility(httpClient, params) {
 
 /** @param {{ reason: string, note: string, workerId: string }} data */
 export function reportUnavailability(httpClient, shiftId, data) {
-  const url = `/shifts/${shiftId}/unavailable`;
-  return sendRequest(httpClient, { method: 'POST', url, data, schema: zUnavailabilityResponse });
+  return sendRequest(httpClient, {
+    method: 'POST',
+    url: `/shifts/${shiftId}/unavailable`,
+    data,
+    schema: zUnavailabilityResponse,
+  });
 }
 
 export function getCoverBoard(httpClient) {
@@ -33,13 +37,18 @@ export function getCoverCount(httpClient) {
 }
 
 export function getCoverShift(httpClient, shiftId) {
-  const url = `/shifts/${shiftId}/cover`;
-  return sendRequest(httpClient, { method: 'GET', url, schema: zCoverShiftResponse });
+  return sendRequest(httpClient, {
+    method: 'GET',
+    url: `/shifts/${shiftId}/cover`,
+    schema: zCoverShiftResponse,
+  });
 }
 
 /** Returns every active worker, best candidate first and ineligible workers last. */
-export async function listCandidates(httpClient, shiftId) {
-  const url = `/shifts/${shiftId}/candidates`;
-  const { items } = await sendRequest(httpClient, { method: 'GET', url, schema: zCandidateListResponse });
-  return items;
+export function listCandidates(httpClient, shiftId) {
+  return requestItems(httpClient, {
+    method: 'GET',
+    url: `/shifts/${shiftId}/candidates`,
+    schema: zCandidateListResponse,
+  });
 }

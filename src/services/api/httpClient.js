@@ -3,7 +3,7 @@ import { AxiosError, create as createAxios, isAxiosError, isCancel } from 'axios
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+const FILE_TIMEOUT_MS = 120_000;
 
 /** Creates the signed-out axios instance. `adapter` replaces the transport. */
 export function createHttpClient({ apiUrl, adapter }) {
@@ -33,6 +33,26 @@ export async function sendRequest(httpClient, { schema, ...config }) {
   return result.data;
 }
 
+/** Returns the `items` of a list that arrives in one response. */
+export async function requestItems(httpClient, request) {
+  const page = await sendRequest(httpClient, request);
+  return page.items;
+}
+
+/** Posts `fields` as a multipart form. A file field is the result of `files.createUploadPart`. */
+export function uploadForm(httpClient, { fields, ...request }) {
+  const data = new FormData();
+  Object.entries(fields).forEach(([name, value]) => data.append(name, value));
+  return sendRequest(httpClient, {
+    ...request,
+    method: 'POST',
+    data,
+    // On a phone axios would label the body as URL-encoded, which Android refuses to send.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: FILE_TIMEOUT_MS,
+  });
+}
+
 /**
  * Sends an axios request and returns the text of its CSV response.
  *
@@ -40,7 +60,7 @@ export async function sendRequest(httpClient, { schema, ...config }) {
  */
 export async function downloadCsv(httpClient, config) {
   const { status, headers, data } = await getResponse(httpClient, {
-    timeout: DOWNLOAD_TIMEOUT_MS,
+    timeout: FILE_TIMEOUT_MS,
     ...config,
   });
   if (!headers['content-type']?.startsWith('text/csv')) {

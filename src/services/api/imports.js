@@ -1,7 +1,5 @@
 import { zImportResponse } from './generated/schemas';
-import { downloadCsv, sendRequest } from './httpClient';
-
-const UPLOAD_TIMEOUT_MS = 120_000;
+import { downloadCsv, uploadForm } from './httpClient';
 
 /**
  * @param {object} request
@@ -10,16 +8,10 @@ const UPLOAD_TIMEOUT_MS = 120_000;
  * @param {boolean} request.dryRun Returns the preview and saves nothing.
  */
 export function importPeople(httpClient, { kind, uploadPart, dryRun }) {
-  const data = new FormData();
-  data.append('file', uploadPart);
-  return sendRequest(httpClient, {
-    method: 'POST',
+  return uploadForm(httpClient, {
     url: `/imports/${kind}`,
     params: { dryRun },
-    data,
-    // On a phone axios would label the body as URL-encoded, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
+    fields: { file: uploadPart },
     schema: zImportResponse,
   });
 }

@@ -1,7 +1,5 @@
 import { zIncidentDetailResponse, zIncidentListResponse, zIncidentPhotoResponse } from './generated/schemas';
-import { downloadCsv, sendRequest } from './httpClient';
-
-const UPLOAD_TIMEOUT_MS = 120_000;
+import { downloadCsv, requestItems, sendRequest, uploadForm } from './httpClient';
 
 /**
  * Returns one page of incidents, latest `occurredAt` first.
@@ -13,15 +11,20 @@ export function listIncidents(httpClient, params) {
 }
 
 /** Returns the incidents that are new, are unassessed or have an unmet deadline, most urgent first. */
-export async function listOutstandingIncidents(httpClient) {
-  const url = '/incidents/outstanding';
-  const page = await sendRequest(httpClient, { method: 'GET', url, schema: zIncidentListResponse });
-  return page.items;
+export function listOutstandingIncidents(httpClient) {
+  return requestItems(httpClient, {
+    method: 'GET',
+    url: '/incidents/outstanding',
+    schema: zIncidentListResponse,
+  });
 }
 
 export function getIncident(httpClient, incidentId) {
-  const url = `/incidents/${incidentId}`;
-  return sendRequest(httpClient, { method: 'GET', url, schema: zIncidentDetailResponse });
+  return sendRequest(httpClient, {
+    method: 'GET',
+    url: `/incidents/${incidentId}`,
+    schema: zIncidentDetailResponse,
+  });
 }
 
 /** A repeated `data.id` returns the stored incident unchanged. */
@@ -35,28 +38,29 @@ export function createIncident(httpClient, data) {
 }
 
 export function updateIncident(httpClient, incidentId, data) {
-  const url = `/incidents/${incidentId}`;
-  return sendRequest(httpClient, { method: 'PATCH', url, data, schema: zIncidentDetailResponse });
+  return sendRequest(httpClient, {
+    method: 'PATCH',
+    url: `/incidents/${incidentId}`,
+    data,
+    schema: zIncidentDetailResponse,
+  });
 }
 
 /** Returns the incident with the update in its timeline. */
 export function addIncidentUpdate(httpClient, incidentId, data) {
-  const url = `/incidents/${incidentId}/updates`;
-  return sendRequest(httpClient, { method: 'POST', url, data, schema: zIncidentDetailResponse });
+  return sendRequest(httpClient, {
+    method: 'POST',
+    url: `/incidents/${incidentId}/updates`,
+    data,
+    schema: zIncidentDetailResponse,
+  });
 }
 
 /** `uploadPart` is the result of `files.createUploadPart`. A repeated `id` returns the stored photo. */
 export function uploadIncidentPhoto(httpClient, incidentId, { id, uploadPart }) {
-  const data = new FormData();
-  data.append('id', id);
-  data.append('file', uploadPart);
-  return sendRequest(httpClient, {
-    method: 'POST',
+  return uploadForm(httpClient, {
     url: `/incidents/${incidentId}/photos`,
-    data,
-    // On a phone axios would label the body as URL-encoded, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
+    fields: { id, file: uploadPart },
     schema: zIncidentPhotoResponse,
   });
 }

@@ -4,30 +4,37 @@ import {
   zReceivedOfferListResponse,
   zShiftDetailResponse,
 } from './generated/schemas';
-import { sendRequest } from './httpClient';
+import { requestItems, sendRequest } from './httpClient';
 
 /** Offers the shift to every available worker, and returns the new offers. */
-export async function sendOffers(httpClient, shiftId) {
-  const url = `/shifts/${shiftId}/offers`;
-  const { items } = await sendRequest(httpClient, { method: 'POST', url, schema: zOfferListResponse });
-  return items;
+export function sendOffers(httpClient, shiftId) {
+  return requestItems(httpClient, {
+    method: 'POST',
+    url: `/shifts/${shiftId}/offers`,
+    schema: zOfferListResponse,
+  });
 }
 
-export async function listOffers(httpClient) {
-  const { items } = await sendRequest(httpClient, {
+export function listOffers(httpClient) {
+  return requestItems(httpClient, {
     method: 'GET',
     url: '/offers',
     schema: zReceivedOfferListResponse,
   });
-  return items;
 }
 
 export function acceptOffer(httpClient, offerId) {
-  const url = `/offers/${offerId}/accept`;
-  return sendRequest(httpClient, { method: 'POST', url, schema: zShiftDetailResponse });
+  return sendRequest(httpClient, {
+    method: 'POST',
+    url: `/offers/${offerId}/accept`,
+    schema: zShiftDetailResponse,
+  });
 }
 
 export function declineOffer(httpClient, offerId) {
-  const url = `/offers/${offerId}/decline`;
-  return sendRequest(httpClient, { method: 'POST', url, schema: zOfferResponse });
+  return sendRequest(httpClient, {
+    method: 'POST',
+    url: `/offers/${offerId}/decline`,
+    schema: zOfferResponse,
+  });
 }

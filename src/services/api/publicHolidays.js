@@ -1,15 +1,14 @@
 import { zPublicHolidayListResponse, zPublicHolidayResponse } from './generated/schemas';
-import { sendRequest } from './httpClient';
+import { requestItems, sendRequest } from './httpClient';
 
 /** Includes the state's holidays that the organisation removed, marked `isRemoved`. */
-export async function listPublicHolidays(httpClient, year) {
-  const page = await sendRequest(httpClient, {
+export function listPublicHolidays(httpClient, year) {
+  return requestItems(httpClient, {
     method: 'GET',
     url: '/public-holidays',
     params: { year },
     schema: zPublicHolidayListResponse,
   });
-  return page.items;
 }
 
 export function addPublicHoliday(httpClient, data) {

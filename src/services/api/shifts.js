@@ -41,7 +41,11 @@ export function deleteShift(httpClient, shiftId) {
   return sendRequest(httpClient, { method: 'DELETE', url: `/shifts/${shiftId}` });
 }
 
-export function cancelShift(httpClient, shiftId, data = {}) {
-  const url = `/shifts/${shiftId}/cancel`;
-  return sendRequest(httpClient, { method: 'POST', url, data, schema: zShiftDetailResponse });
+export function cancelShift(httpClient, shiftId, data) {
+  return sendRequest(httpClient, {
+    method: 'POST',
+    url: `/shifts/${shiftId}/cancel`,
+    data,
+    schema: zShiftDetailResponse,
+  });
 }

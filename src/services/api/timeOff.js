@@ -1,15 +1,14 @@
 import { zCreatedTimeOffResponse, zTimeOffListResponse, zTimeOffPreviewResponse } from './generated/schemas';
-import { sendRequest } from './httpClient';
+import { requestItems, sendRequest } from './httpClient';
 
 /** Returns current and future time off, soonest first. */
-export async function listTimeOff(httpClient, params) {
-  const { items } = await sendRequest(httpClient, {
+export function listTimeOff(httpClient, params) {
+  return requestItems(httpClient, {
     method: 'GET',
     url: '/time-off',
     params,
     schema: zTimeOffListResponse,
   });
-  return items;
 }
 
 export function previewTimeOff(httpClient, { workerId, from, to }) {

@@ -9,7 +9,7 @@ import {
   zTimesheetDetailListResponse,
   zTimesheetListResponse,
 } from './generated/schemas';
-import { downloadCsv, sendRequest } from './httpClient';
+import { downloadCsv, requestItems, sendRequest } from './httpClient';
 
 const EXPORT_URLS = {
   timesheets: '/timesheets/export',
@@ -28,21 +28,29 @@ export function listTimesheets(httpClient, params) {
 }
 
 export function listCancellations(httpClient, params) {
-  const url = '/timesheets/cancellations';
-  return sendRequest(httpClient, { method: 'GET', url, params, schema: zCancellationListResponse });
+  return sendRequest(httpClient, {
+    method: 'GET',
+    url: '/timesheets/cancellations',
+    params,
+    schema: zCancellationListResponse,
+  });
 }
 
 /** Returns one entry for each worker of the shift. */
-export async function listShiftEntries(httpClient, shiftId) {
-  const url = `/timesheets/${shiftId}/entries`;
-  const page = await sendRequest(httpClient, { method: 'GET', url, schema: zTimesheetDetailListResponse });
-  return page.items;
+export function listShiftEntries(httpClient, shiftId) {
+  return requestItems(httpClient, {
+    method: 'GET',
+    url: `/timesheets/${shiftId}/entries`,
+    schema: zTimesheetDetailListResponse,
+  });
 }
 
-export async function listShiftHistory(httpClient, shiftId) {
-  const url = `/shifts/${shiftId}/history`;
-  const page = await sendRequest(httpClient, { method: 'GET', url, schema: zHistoryListResponse });
-  return page.items;
+export function listShiftHistory(httpClient, shiftId) {
+  return requestItems(httpClient, {
+    method: 'GET',
+    url: `/shifts/${shiftId}/history`,
+    schema: zHistoryListResponse,
+  });
 }
 
 /**

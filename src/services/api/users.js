@@ -1,10 +1,9 @@
 import { zUserDetailResponse, zUserListResponse, zUserResponse } from './generated/schemas';
-import { sendRequest } from './httpClient';
+import { requestItems, sendRequest } from './httpClient';
 
 /** Returns every worker and coordinator in name order, whatever their status. */
-export async function listUsers(httpClient) {
-  const page = await sendRequest(httpClient, { method: 'GET', url: '/users', schema: zUserListResponse });
-  return page.items;
+export function listUsers(httpClient) {
+  return requestItems(httpClient, { method: 'GET', url: '/users', schema: zUserListResponse });
 }
 
 export function getUser(httpClient, userId) {
@@ -21,8 +20,11 @@ export function updateUser(httpClient, userId, data) {
 }
 
 export function setUserActive(httpClient, userId, isActive) {
-  const url = `/users/${userId}/${isActive ? 'activate' : 'deactivate'}`;
-  return sendRequest(httpClient, { method: 'POST', url, schema: zUserResponse });
+  return sendRequest(httpClient, {
+    method: 'POST',
+    url: `/users/${userId}/${isActive ? 'activate' : 'deactivate'}`,
+    schema: zUserResponse,
+  });
 }
 
 export function inviteUser(httpClient, userId) {
@@ -31,6 +33,10 @@ export function inviteUser(httpClient, userId) {
 
 /** @param {{ userIds: string[], activate: boolean }} data */
 export function inviteUsers(httpClient, data) {
-  const url = '/users/invitations';
-  return sendRequest(httpClient, { method: 'POST', url, data, schema: zUserListResponse });
+  return sendRequest(httpClient, {
+    method: 'POST',
+    url: '/users/invitations',
+    data,
+    schema: zUserListResponse,
+  });
 }

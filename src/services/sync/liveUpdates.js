@@ -1,19 +1,7 @@
+import { RESOURCES_BY_CHANGE_TYPE } from '../cache/invalidation';
+
 const BATCH_DELAY_MS = 250;
 const REJECTED_RETRY_DELAY_MS = 30_000;
-
-/** The query key prefixes whose data can include a record of each type. */
-const RESOURCES_BY_CHANGE_TYPE = {
-  alert: ['alerts'],
-  shift: ['shifts', 'cover', 'offers', 'timesheets'],
-  offer: ['offers', 'cover'],
-  incident: ['incidents'],
-  timesheet: ['timesheets', 'shifts'],
-  case_note: ['caseNotes'],
-  user: ['users', 'me', 'shifts', 'cover'],
-  participant: ['participants', 'shifts', 'cover'],
-  time_off: ['timeOff', 'cover', 'shifts'],
-  organisation: ['me', 'publicHolidays', 'shifts', 'timesheets', 'incidents'],
-};
 const ALL_RESOURCES = Object.values(RESOURCES_BY_CHANGE_TYPE).flat();
 
 /** Collects resources and refetches them together. A batch waits for the previous one instead of cancelling it. */
