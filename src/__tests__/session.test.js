@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { buildParticipant } from '../../jest/builders/participants';
 import { buildShift } from '../../jest/builders/shifts';
 import { WORKER } from '../../jest/fixtures';
 import { enterText, pressRadio, selectOption } from '../../jest/formActions';
@@ -102,6 +103,18 @@ describe('Session', () => {
     await app.setTime('2027-03-08 08:05');
 
     expect(await listCachedQueryKeys(app)).toEqual([]);
+  });
+
+  test("erases a participant's cached data when the worker's only shift with them is reassigned", async () => {
+    const participant = buildParticipant();
+    const app = await renderWorkerApp({ shifts: [buildShift()], participants: [participant] });
+    const participantKey = expect.stringContaining(participant.id);
+    expect(await listCachedQueryKeys(app)).toContainEqual(participantKey);
+    app.server.getRecords('shifts')[0].workerId = null;
+
+    await app.restart();
+
+    expect(await listCachedQueryKeys(app)).not.toContainEqual(participantKey);
   });
 });
 

@@ -25,7 +25,7 @@ export function getRecentCaseNotesQueryOptions(httpClient, participantId) {
   return {
     queryKey: caseNoteKeys.getRecent(participantId),
     queryFn: () => listRecentCaseNotes(httpClient, participantId),
-    meta: { persist: true },
+    meta: { persist: true, participantId },
   };
 }
 
@@ -71,6 +71,7 @@ export function usePagedCaseNotes({ participantId, category, search }) {
 export function useCaseNote({ participantId, caseNoteId }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
+  const queryKey = caseNoteKeys.getDetail(caseNoteId);
 
   function findListedNote() {
     const recentNotes = queryClient.getQueryData(caseNoteKeys.getRecent(participantId)) ?? [];
@@ -82,9 +83,10 @@ export function useCaseNote({ participantId, caseNoteId }) {
   }
 
   return useQuery({
-    queryKey: caseNoteKeys.getDetail(caseNoteId),
+    queryKey,
     queryFn: () => getCaseNote(httpClient, caseNoteId),
-    initialData: findListedNote,
+    // An existing query is not seeded again, which would restore a note that a 404 has erased.
+    initialData: queryClient.getQueryState(queryKey) ? undefined : findListedNote,
     refetchOnMount: 'always',
   });
 }

@@ -7,6 +7,7 @@ import { createInstantValue } from '../utils/instantValue';
 import { useIncidentDrafts } from './useIncidentDrafts';
 import { useIsOnline } from './useIsOnline';
 import { useParticipants } from './useParticipants';
+import { useSession } from './useSession';
 import { useTimeZone } from './useTimeZone';
 import { useWorkerRoster } from './useWorkerRoster';
 
@@ -40,10 +41,12 @@ function listParticipantOptions({ participants = [], shifts = [], draft }) {
 /** Returns the report form, which stores its draft on the phone at every change. `draftId` resumes a draft. */
 export function useIncidentForm({ draftId, shiftId = null, participantId }) {
   const { clock, createId, files } = useServices();
+  const { user } = useSession();
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
   const { shifts } = useWorkerRoster();
-  const { data: participants } = useParticipants({ meta: { persist: true } });
+  // A worker's stored list would outlive their access. Their roster names the participants offline.
+  const { data: participants } = useParticipants({ meta: { persist: user.role === 'coordinator' } });
   const { drafts, saveDraft, removeDraft } = useIncidentDrafts();
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
 

@@ -9,7 +9,21 @@ import { useWorkerRosterQuery } from './useWorkerRoster';
 
 const PREFETCH_STALE_TIME_MS = 10 * millisecondsInMinute;
 
-/** After each roster fetch, caches the details and recent notes of every participant with a shift to come. */
+/** No screen requests these participants again, so no 404 would tell the cache that access has ended. */
+function eraseUnrosteredParticipants(queryClient, shifts) {
+  const rosteredIds = new Set(
+    shifts.filter(({ status }) => status !== 'cancelled').map((shift) => shift.participantId),
+  );
+  queryClient.removeQueries({
+    type: 'inactive',
+    predicate: ({ meta }) => meta?.participantId !== undefined && !rosteredIds.has(meta.participantId),
+  });
+}
+
+/**
+ * After each roster fetch, caches the details and recent notes of every participant with a shift to come,
+ * and erases those of participants who have left the roster.
+ */
 export function useParticipantPrefetch() {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
@@ -20,6 +34,7 @@ export function useParticipantPrefetch() {
     if (!hasFetchedRoster) {
       return undefined;
     }
+    eraseUnrosteredParticipants(queryClient, shifts);
     const unfinishedShifts = shifts.filter(({ status }) => ['scheduled', 'in_progress'].includes(status));
     let isCancelled = false;
 

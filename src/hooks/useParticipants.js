@@ -14,7 +14,7 @@ export function getParticipantQueryOptions(httpClient, participantId) {
   return {
     queryKey: ['participants', 'detail', participantId],
     queryFn: () => getParticipant(httpClient, participantId),
-    meta: { persist: true },
+    meta: { persist: true, participantId },
   };
 }
 

@@ -54,8 +54,7 @@ export function useWorkerShift(shiftId) {
   const entries = useQueueEntries();
   const rosterShift = rosterQuery.data?.find(({ id }) => id === shiftId);
   const detailQuery = useShift(shiftId, { enabled: !rosterShift });
-  const fetchedShift =
-    rosterShift ?? (detailQuery.error?.code === 'not_found' ? undefined : detailQuery.data);
+  const fetchedShift = rosterShift ?? detailQuery.data;
 
   return {
     shift: fetchedShift && applyClockEntries(fetchedShift, entries),

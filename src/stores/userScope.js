@@ -6,7 +6,7 @@ import { createQueueStore } from './queueStore';
 
 /** Extends the app's `services` and `stores` with those that belong to `user`, and creates their query cache. */
 export function createUserScope({ services, stores, user: { id: userId, role } }) {
-  const { httpClient, storage } = services;
+  const { httpClient, storage, crashReporter } = services;
   const { sessionStore, connectionStore } = stores;
   const userServices = {
     ...services,
@@ -23,6 +23,7 @@ export function createUserScope({ services, stores, user: { id: userId, role } }
     queryClient: createQueryClient({ role }),
     persister: createQueryPersister({
       storage,
+      crashReporter,
       userId,
       role,
       isSessionActive: () => sessionStore.getState().session?.user.id === userId,

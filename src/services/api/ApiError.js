@@ -20,6 +20,11 @@ export class ApiError extends Error {
     this.details = details;
   }
 
+  /** Whether the API answered that the record is gone or outside the user's access. */
+  get isAccessDenied() {
+    return this.kind === 'refusal' && (this.status === 403 || this.status === 404);
+  }
+
   /** Whether the same request can succeed later without a change. */
   get isRetryable() {
     return this.kind !== 'refusal' || this.status === 429 || this.status >= 500;

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 30_000;
 const GC_TIME_MS = 30 * 60_000;
@@ -7,6 +7,7 @@ const MAX_PERSISTED_AGE_MS = 15 * 24 * 60 * 60_000;
 /** Creates the cache of server data for one user, or for the sign-in screens. */
 export function createQueryClient({ role } = {}) {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: eraseDeniedData }),
     defaultOptions: {
       // networkMode 'always' attempts every request, because the network service can be wrong.
       queries: {
@@ -29,8 +30,13 @@ function shouldRetryQuery(failureCount, error) {
 }
 
 /** Data outlives a failed refetch, unless the API answered that the user may no longer read it. */
+function eraseDeniedData(error, query) {
+  if (error.isAccessDenied) {
+    query.setState({ data: undefined });
+  }
+}
+
 function shouldPersistQuery({ meta, state }) {
-  const hasLostAccess = state.error?.kind === 'refusal' && [403, 404].includes(state.error.status);
   const isExpired = Date.now() - state.dataUpdatedAt > MAX_PERSISTED_AGE_MS;
-  return meta?.persist === true && state.data !== undefined && !hasLostAccess && !isExpired;
+  return meta?.persist === true && state.data !== undefined && !isExpired;
 }

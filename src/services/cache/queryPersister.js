@@ -11,7 +11,7 @@ const MAX_TOTAL_CHARACTER_COUNT = 2_000_000;
  * Creates a TanStack Query persister that keeps each query under its own storage key and writes only
  * those that changed. It writes nothing once `isSessionActive()` is false.
  */
-export function createQueryPersister({ storage, userId, role, isSessionActive }) {
+export function createQueryPersister({ storage, crashReporter, userId, role, isSessionActive }) {
   const keyPrefix = `${KEY_PREFIX}${userId}/${role}/`;
   let storedEntries = new Map();
 
@@ -48,7 +48,7 @@ export function createQueryPersister({ storage, userId, role, isSessionActive })
       await Promise.all([
         removeItems(storage, removedKeys),
         ...changedEntries.map(([key, { json }]) => storage.setItem(key, json)),
-      ]);
+      ]).catch((error) => crashReporter.recordError(error, 'persistQueries'));
     },
 
     async restoreClient() {

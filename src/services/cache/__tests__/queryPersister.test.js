@@ -88,6 +88,15 @@ test('drops the data of a query that the API answers with 404', async () => {
   expect(await getRestoredData(storage, 'shifts')).toBeUndefined();
 });
 
+test('does not bring back denied data when the next refetch fails offline', async () => {
+  const { cache } = await createCacheWithShifts();
+  await cache.runQuery('shifts', () => Promise.reject(new ApiError({ kind: 'refusal', status: 404 })));
+
+  await cache.runQuery('shifts', () => Promise.reject(new ApiError({ kind: 'network' })));
+
+  expect(cache.getData('shifts')).toBeUndefined();
+});
+
 test('leaves out a query that Android could not read back', async () => {
   const { storage, cache } = await createCacheWithShifts();
 
