@@ -19,12 +19,15 @@ export function createUserHttpClient({ httpClient, sessionStore, connectionStore
       throw new ApiError({ kind: 'refusal', status: 401, code: 'unauthenticated' });
     }
     config.headers.Authorization = authorization;
+    config.wasReportedOffline = !connectionStore.getState().isReportedOnline;
     return config;
   }
 
   function handleResponse(response) {
     // A captive portal also answers 200, but with HTML.
-    if (response.headers['content-type']?.startsWith('application/json')) {
+    const isApiResponse = response.headers['content-type']?.startsWith('application/json');
+    // A request that was sent before the offline report does not disprove it.
+    if (isApiResponse && response.config.wasReportedOffline) {
       connectionStore.getState().recordApiResponse();
     }
     return response;

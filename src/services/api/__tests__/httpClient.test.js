@@ -148,4 +148,16 @@ describe('createUserHttpClient', () => {
 
     expect(connectionStore.getState().isOnline).toBe(isOnline);
   });
+
+  test('stays offline after the response to a request that was sent before the offline report', async () => {
+    const { httpClient, adapter, connectionStore } = await createWorkerClient(JSON_RESPONSE);
+    adapter.mockImplementationOnce((config) => {
+      connectionStore.getState().recordNetworkReport(false);
+      return adapter(config);
+    });
+
+    await httpClient.get('/things');
+
+    expect(connectionStore.getState().isOnline).toBe(false);
+  });
 });
