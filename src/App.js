@@ -9,6 +9,7 @@ import { ServicesContext } from './contexts/ServicesContext';
 import { SessionProvider } from './contexts/SessionProvider';
 import { StoresContext } from './contexts/StoresContext';
 import { usePreferredTheme } from './hooks/usePreferredTheme';
+import { useSignOutRetries } from './hooks/useSignOut';
 import { useStartup } from './hooks/useStartup';
 import { useSystemEvents } from './hooks/useSystemEvents';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -44,6 +45,7 @@ function AppContent({ children }) {
   const hasStarted = useStartup();
   const theme = usePreferredTheme();
   useSystemEvents();
+  useSignOutRetries();
 
   if (!hasStarted) {
     return null;

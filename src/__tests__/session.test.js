@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { buildToken } from '../../dev/inMemoryServer/tokens';
 import { buildParticipant } from '../../jest/builders/participants';
 import { buildShift } from '../../jest/builders/shifts';
 import { WORKER } from '../../jest/fixtures';
@@ -15,6 +16,10 @@ import {
 
 function listRequestPaths({ server }) {
   return server.requests.map(({ path }) => path);
+}
+
+function listRevokedTokens({ server }) {
+  return server.requests.filter(({ path }) => path === '/auth/sign-out').map(({ token }) => token);
 }
 
 function updateWorker({ server }, fields) {
@@ -119,21 +124,34 @@ describe('Session', () => {
 });
 
 describe('Sign out', () => {
-  test('ends the session on the server', async () => {
+  test('ends the session on the server once', async () => {
     const app = await renderWorkerApp();
 
     await signOut();
+    await app.restart();
 
-    expect(listRequestPaths(app)).toContain('/auth/sign-out');
+    expect(listRevokedTokens(app)).toEqual([buildToken(WORKER.id)]);
   });
 
-  test('removes the token even when offline', async () => {
+  test('made offline holds after a restart', async () => {
     const app = await renderWorkerApp();
     await app.setOffline(true);
-
     await signOut();
 
-    expect(await app.services.secureStorage.getItem('sessionToken')).toBeNull();
+    await app.restart();
+
+    expect(screen.getByText('Welcome to Rosella')).toBeOnTheScreen();
+  });
+
+  test('made offline ends the session on the server after a restart and reconnection', async () => {
+    const app = await renderWorkerApp();
+    await app.setOffline(true);
+    await signOut();
+    await app.restart();
+
+    await app.setOffline(false);
+
+    expect(listRevokedTokens(app)).toEqual([buildToken(WORKER.id)]);
   });
 
   test('names the items that are unsent', async () => {

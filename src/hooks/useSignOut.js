@@ -1,16 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
 import { useStores } from '../contexts/StoresContext';
-import { signOut } from '../services/api/auth';
+import { useOnForeground } from './useOnForeground';
+import { useOnReconnect } from './useOnReconnect';
 
-/** Returns a mutation that ends the session on the server if it answers, and on the phone in any case. */
 export function useSignOut() {
-  const { httpClient } = useServices();
-  const { sessionStore } = useStores();
+  return useMutation({ mutationFn: useStores().sessionStore.getState().signOut });
+}
 
-  return useMutation({
-    mutationFn: () => signOut(httpClient),
-    onSettled: () => sessionStore.getState().endSession(),
-  });
+/** Repeats a sign-out that did not reach the server on start, foreground and reconnection. */
+export function useSignOutRetries() {
+  const { sendPendingSignOuts } = useStores().sessionStore.getState();
+
+  useEffect(() => {
+    sendPendingSignOuts();
+  }, [sendPendingSignOuts]);
+  useOnForeground(sendPendingSignOuts);
+  useOnReconnect(sendPendingSignOuts);
 }

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { erasePersistedQueries } from '../services/cache/queryPersister';
+import { addPendingSignOut, sendPendingSignOuts } from '../services/sync/pendingSignOuts';
 
 const TOKEN_KEY = 'sessionToken';
 const ACCOUNT_KEY = 'account';
@@ -10,7 +11,9 @@ const ACCOUNT_KEY = 'account';
  * Holds `session`: `{ token, tokenReceivedAt, user, organisation }`, or null while signed out.
  * The token is in secure storage. The rest is in plain storage, so a start needs no request.
  */
-export function createSessionStore({ storage, secureStorage, files, clock }) {
+export function createSessionStore(services) {
+  const { storage, secureStorage, files, clock, crashReporter } = services;
+
   function buildTokenFields(token) {
     return { token, tokenReceivedAt: clock.getCurrentTime().toISOString() };
   }
@@ -74,5 +77,15 @@ export function createSessionStore({ storage, secureStorage, files, clock }) {
       set({ session: null, wasRevoked });
       await eraseSession();
     },
+
+    /** Ends the session on the phone at once, and on the server as soon as it can be reached. */
+    async signOut() {
+      await addPendingSignOut(services, get().session.token).catch((error) =>
+        crashReporter.recordError(error, 'addPendingSignOut'),
+      );
+      await Promise.all([get().endSession(), get().sendPendingSignOuts()]);
+    },
+
+    sendPendingSignOuts: () => sendPendingSignOuts(services),
   }));
 }

@@ -1,9 +1,6 @@
 import { zMeResponse, zSessionResponse } from './generated/schemas';
 import { sendRequest } from './httpClient';
 
-// Signing out continues without the server, so the wait is short.
-const SIGN_OUT_TIMEOUT_MS = 4000;
-
 export function requestCode(httpClient, data) {
   return sendRequest(httpClient, { method: 'POST', url: '/auth/request-code', data });
 }
@@ -16,8 +13,13 @@ export function refreshSession(httpClient) {
   return sendRequest(httpClient, { method: 'POST', url: '/auth/refresh', schema: zSessionResponse });
 }
 
-export function signOut(httpClient) {
-  return sendRequest(httpClient, { method: 'POST', url: '/auth/sign-out', timeout: SIGN_OUT_TIMEOUT_MS });
+/** It takes the `token`, because the phone has already ended that session. */
+export function signOut(httpClient, token) {
+  return sendRequest(httpClient, {
+    method: 'POST',
+    url: '/auth/sign-out',
+    headers: { Authorization: `Bearer ${token}` },
+  });
 }
 
 export function getAccount(httpClient) {
