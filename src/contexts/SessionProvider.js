@@ -57,9 +57,11 @@ function StoredDataGate({ children }) {
   const [isLoadingStores, setIsLoadingStores] = useState(true);
 
   useEffect(() => {
-    Promise.all([draftStore.getState().loadDrafts(), queueStore.getState().loadEntries()])
-      .catch((error) => crashReporter.recordError(error, 'loadUserStores'))
-      .then(() => setIsLoadingStores(false));
+    const draftLoad = draftStore
+      .getState()
+      .loadDrafts()
+      .catch((error) => crashReporter.recordError(error, 'loadDrafts'));
+    Promise.all([draftLoad, queueStore.getState().loadEntries()]).then(() => setIsLoadingStores(false));
   }, [crashReporter, draftStore, queueStore]);
 
   return isRestoringQueries || isLoadingStores ? null : children;

@@ -16,8 +16,9 @@ export function useSessionRefresh() {
     queryKey: ['me'],
     async queryFn() {
       const { session, updateSession } = sessionStore.getState();
-      const isRenewalDue =
-        clock.getCurrentTime() - Date.parse(session.tokenReceivedAt) >= TOKEN_RENEWAL_AGE_MS;
+      // The age is negative when the phone's clock was fast at the last renewal.
+      const tokenAgeMs = clock.getCurrentTime() - Date.parse(session.tokenReceivedAt);
+      const isRenewalDue = Math.abs(tokenAgeMs) >= TOKEN_RENEWAL_AGE_MS;
       await updateSession(await (isRenewalDue ? refreshSession(httpClient) : getAccount(httpClient)));
       // The session store holds the result, which keeps the token out of the query cache.
       return null;

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createCaseNote } from '../services/api/caseNotes';
 import { createClockEvent } from '../services/api/clockEvents';
+import { zClockEventRequest } from '../services/api/generated/schemas';
 import { createQueueProcessor } from '../services/sync/queueProcessor';
 import { createQueueStorage } from '../services/sync/queueStorage';
 import { findEffectiveClockEntry } from '../utils/queueEntries';
@@ -94,7 +95,8 @@ export function createQueueStore({ services, userId }) {
 
     async function addPosition(payload) {
       const position = await location.getCurrentPosition();
-      if (position) {
+      // The server refuses the whole event, on Retry too, for a value such as iOS's accuracy of -1.
+      if (position && zClockEventRequest.partial().safeParse(position).success) {
         await updateEntry(payload.id, { payload: { ...payload, ...position } });
       }
     }
@@ -103,7 +105,9 @@ export function createQueueStore({ services, userId }) {
       await positionUpdates.get(entryId);
       const isFirstAttempt = positionUpdates.delete(entryId);
       const entry = findEntry(entryId);
-      const source = isFirstAttempt && getAgeMs(entry) <= MAX_ONLINE_DELAY_MS ? 'online' : 'queued';
+      // A negative age means that the phone's clock was set back, so the delay is unknown.
+      const isImmediate = isFirstAttempt && Math.abs(getAgeMs(entry)) <= MAX_ONLINE_DELAY_MS;
+      const source = isImmediate ? 'online' : 'queued';
       const clockEvent = await createClockEvent(httpClient, { ...entry.payload, source });
 
       // The entry stays on the phone after sign-out, so it keeps only what the screens still show.
@@ -191,7 +195,12 @@ export function createQueueStore({ services, userId }) {
         get().loadEntries();
       },
       stopSending: processor.stop,
-      flushEntries: processor.flush,
+
+      /** Sends now. It also repeats a failed load, because stored entries cannot be sent without one. */
+      flushEntries() {
+        processor.flush();
+        get().loadEntries();
+      },
     };
   });
 }

@@ -18,7 +18,7 @@ const NETWORK_CONDITIONS = {
   slow: ({ server }) => server.setDelay(3000),
   timeout: ({ server }) => server.setDelay(60_000),
   lostResponse: ({ server }) => server.loseNextResponse(),
-  unauthorised: ({ server }) => refuseQueueRoutes(server, { status: 401, code: 'not_authenticated' }),
+  unauthorised: ({ server }) => refuseQueueRoutes(server, { status: 401, code: 'unauthenticated' }),
   serverError: ({ server }) => refuseQueueRoutes(server, { status: 500, code: 'internal_error' }),
   captivePortal: ({ setProxyStatus }) => setProxyStatus(200),
 };

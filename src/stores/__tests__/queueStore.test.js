@@ -67,6 +67,25 @@ describe('a tap', () => {
     expect(server.getRecords('clockEvents')).toMatchObject([{ source: 'queued', deviceTime: TAP_TIME }]);
   });
 
+  test("is sent as queued when the phone's clock was set back before the first attempt", async () => {
+    services.location.setPosition(resolveAfter(3000, null));
+    await startApp().tapClockButton(SHIFT, 'in');
+
+    jest.setSystemTime(Date.now() - 30 * MINUTE_MS);
+    await advanceTime(3000);
+
+    expect(server.getRecords('clockEvents')).toMatchObject([{ source: 'queued', deviceTime: TAP_TIME }]);
+  });
+
+  test('is sent without a position that the API would refuse', async () => {
+    services.location.setPosition({ lat: 0, lng: 0, accuracyMetres: -1 });
+
+    await startApp().tapClockButton(SHIFT, 'in');
+    await advanceTime(0);
+
+    expect(server.getRecords('clockEvents')).toMatchObject([{ lat: null, accuracyMetres: null }]);
+  });
+
   test('keeps its position across a restart', async () => {
     server.setOffline(true);
     await startApp().tapClockButton(SHIFT, 'in');
@@ -108,7 +127,7 @@ describe('a failed attempt', () => {
     ['a network error', () => server.setOffline(true)],
     ['a timeout', () => server.setDelay(MINUTE_MS)],
     ['429', () => server.refuse('POST /clock-events', { status: 429, code: 'rate_limited' })],
-    ['503', () => server.refuse('POST /clock-events', { status: 503, code: 'unavailable' })],
+    ['503', () => server.refuse('POST /clock-events', { status: 503, code: 'service_unavailable' })],
     ["a captive portal's 200", () => setProxyStatus(200)],
     ["a proxy's 401", () => setProxyStatus(401)],
     ["a proxy's 404", () => setProxyStatus(404)],
@@ -123,7 +142,7 @@ describe('a failed attempt', () => {
   });
 
   test('is retried after 2, 4, 8, 16, 32 and then every 60 s', async () => {
-    server.refuse('POST /clock-events', { status: 503, code: 'unavailable' });
+    server.refuse('POST /clock-events', { status: 503, code: 'service_unavailable' });
 
     await startApp().tapClockButton(SHIFT, 'in');
     await advanceTime((2 + 4 + 8 + 16 + 32 + 60 + 60) * 1000);
@@ -144,7 +163,7 @@ describe('a failed attempt', () => {
 
   test('with 401 pauses the queue', async () => {
     const queue = startApp();
-    server.refuse('POST /clock-events', { status: 401, code: 'not_authenticated' });
+    server.refuse('POST /clock-events', { status: 401, code: 'unauthenticated' });
 
     await queue.tapClockButton(SHIFT, 'in');
     await queue.saveNote(SHIFT);
@@ -156,7 +175,7 @@ describe('a failed attempt', () => {
   test('with a lost response and then a 401 still stores in, note and out once, in order', async () => {
     const queue = startApp();
     server.loseNextResponse();
-    server.refuse('POST /case-notes', { status: 401, code: 'not_authenticated' });
+    server.refuse('POST /case-notes', { status: 401, code: 'unauthenticated' });
     await Promise.all([
       queue.tapClockButton(SHIFT, 'in'),
       queue.saveNote(SHIFT),
@@ -236,6 +255,20 @@ describe('storage', () => {
     await queue.tapClockButton(SHIFT, 'out');
 
     expect(queue.listUnsentEntries().map(({ payload }) => payload.kind)).toEqual(['in', 'out']);
+  });
+
+  test('that failed to load is read again and sent by a flush', async () => {
+    server.setOffline(true);
+    await startApp().tapClockButton(SHIFT, 'in');
+    jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('database locked'));
+    const queue = startApp();
+    await advanceTime(0);
+    server.setOffline(false);
+
+    queue.flushEntries();
+    await advanceTime(0);
+
+    expect(listStoredKinds()).toEqual(['in']);
   });
 
   test('keeps an entry of an unknown format version without sending it', async () => {
