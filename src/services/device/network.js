@@ -5,7 +5,9 @@ export function createNetwork({ apiUrl }) {
   // NetInfo polls a Google address by default, and configure() drops earlier listeners.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.status === 200,
+    // A captive portal also answers 200, but with HTML.
+    reachabilityTest: async ({ status, headers }) =>
+      status === 200 && /^application\/json/.test(headers.get('content-type')),
     useNativeReachability: false,
   });
 

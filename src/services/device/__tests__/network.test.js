@@ -9,6 +9,8 @@ NativeModules.RNCNetInfo = {
 };
 const { createNetwork } = require('../network');
 
+const buildResponse = (contentType) => ({ status: 200, headers: new Map([['content-type', contentType]]) });
+
 async function subscribeListener() {
   const listener = jest.fn();
   createNetwork({ apiUrl: 'https://rosella.test' }).subscribe(listener);
@@ -18,7 +20,7 @@ async function subscribeListener() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  global.fetch = jest.fn(async () => ({ status: 200 }));
+  global.fetch = jest.fn(async () => buildResponse('application/json'));
   NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({
     type: 'wifi',
     isConnected: true,
@@ -45,6 +47,12 @@ test('is online while the first check is pending', async () => {
 
 test('is offline on Wi-Fi that does not reach the server', async () => {
   global.fetch.mockRejectedValue(new TypeError('Network request failed'));
+
+  expect(await subscribeListener()).toHaveBeenLastCalledWith(false);
+});
+
+test('is offline behind a captive portal', async () => {
+  global.fetch.mockResolvedValue(buildResponse('text/html'));
 
   expect(await subscribeListener()).toHaveBeenLastCalledWith(false);
 });
