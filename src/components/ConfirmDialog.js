@@ -54,7 +54,7 @@ export function ConfirmDialog({
     >
       <FadeIn style={[styles.dialog, { backgroundColor: colors.surface }]}>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" aria-level={2} variant="screenTitle">
+          <Text role="heading" aria-level={2} variant="screenTitle" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           {message ? <Text tone="secondary">{message}</Text> : null}

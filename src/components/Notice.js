@@ -3,6 +3,7 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -30,12 +31,13 @@ const DEFAULT_ICONS = {
  */
 export function Notice({ tone = 'info', icon, title, message, action, announce, style, children }) {
   const { tones } = useTheme();
+  const isLargeText = useIsLargeText();
   useAnnouncement(announce && [title, message].filter(Boolean).join('. '));
 
   return (
     <View style={[styles.notice, { backgroundColor: tones[tone].fill }, style]}>
       <Row wrap style={styles.content}>
-        <Row gap="md" style={styles.summary}>
+        <Row gap="md" style={isLargeText ? styles.fullWidth : styles.summary}>
           <Icon name={icon ?? DEFAULT_ICONS[tone]} size={22} tone={tone} />
           <View accessible role={announce ? 'alert' : undefined} style={styles.text}>
             {title ? (
@@ -58,6 +60,7 @@ const styles = StyleSheet.create({
   content: { justifyContent: 'flex-end' },
   // The action moves to its own line when the text would be narrower than flexBasis.
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  fullWidth: { width: '100%' },
   text: { flex: 1 },
   action: { marginVertical: -SPACING.xs },
 });

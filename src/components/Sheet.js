@@ -35,7 +35,7 @@ export function Sheet({ visible, onDismiss, title, subtitle, footer, scrollable 
     <Overlay
       label={title}
       onDismiss={onDismiss}
-      style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}
+      style={[styles.overlay, { paddingTop: insets.top + SPACING.sm }]}
     >
       <FadeIn distance={SPACING.xxxl} style={[styles.sheet, !scrollable && styles.fill, surfaceStyle]}>
         <Row style={styles.header}>
