@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormScreen, useSnackbar } from '..';
@@ -19,17 +20,15 @@ export function NewShiftForm({ initialValues, users, participants, onSaved }) {
   const { createId } = useServices();
   const showSnackbar = useSnackbar();
   const form = useForm({ defaultValues: initialValues, resolver: shiftFormResolver });
+  // Every attempt sends the same id, so a lost response cannot create the shift twice.
+  const [id] = useState(createId);
   const creation = useCreateShift();
   const mayBeStored = creation.isError ? creation.error.isRetryable : !creation.isIdle;
   const { times, eligibility, isSaveBlocked } = useShiftFormState(form, { mayBeStored });
 
   function saveShift(values) {
-    const request = { fields: buildShiftFields(values, times), recurrence: getRecurrence(values) };
-    // The server ignores a repeated id. That suits a retry after a lost response, but would drop an edit.
-    const { id: previousId, ...previousRequest } = creation.variables ?? {};
-    const id = JSON.stringify(request) === JSON.stringify(previousRequest) ? previousId : createId();
     creation.mutate(
-      { id, ...request },
+      { id, fields: buildShiftFields(values, times), recurrence: getRecurrence(values) },
       { onSuccess: (result) => showSnackbar(formatShiftResult(result, 'created')) },
     );
   }

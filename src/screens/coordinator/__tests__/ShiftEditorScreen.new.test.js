@@ -193,7 +193,7 @@ describe('saving', () => {
     expect(second.body).toEqual(first.body);
   });
 
-  test('an edit after a lost response is sent with a new id', async () => {
+  test('an edit after a lost response keeps the id, so it cannot create a second shift', async () => {
     const { server } = await renderNewShift();
     server.loseNextResponse();
     await pressButton('Save shift');
@@ -201,7 +201,7 @@ describe('saving', () => {
 
     await pressButton('Save shift');
 
-    expect(new Set(listCreateRequests(server).map(({ body }) => body.id)).size).toBe(2);
+    expect(new Set(listCreateRequests(server).map(({ body }) => body.id)).size).toBe(1);
   });
 
   test('offline, saving is disabled with the reason', async () => {
