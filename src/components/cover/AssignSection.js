@@ -64,5 +64,5 @@ export function AssignSection({ shift, candidates, now }) {
 }
 
 const styles = StyleSheet.create({
-  label: { marginTop: SPACING.sm },
+  label: { marginTop: SPACING.xs },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Button, Icon, Row, Tag, Text, Touchable } from '..';
-import { RADIUS, SPACING } from '../../constants/theme';
+import { RADIUS, SIZE, SPACING } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
@@ -9,10 +9,13 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatCandidateFigures } from '../../utils/coverText';
 import { describeAwardWarning, formatIneligibility } from '../../utils/eligibilityText';
 
-function listTags({ offerStatus, hasReportedUnavailable, warnings }) {
+const AVATAR_SIZE = 40;
+
+function listTags({ offerStatus, hasReportedUnavailable, reasons, warnings }) {
   return [
     hasReportedUnavailable && { label: 'Can’t attend', icon: 'account-alert', tone: 'danger' },
-    offerStatus === 'pending' && { label: 'Waiting', icon: 'send-outline', tone: 'info' },
+    offerStatus === 'pending' &&
+      reasons.length === 0 && { label: 'Waiting', icon: 'send-outline', tone: 'info' },
     offerStatus === 'declined' && { label: 'Declined', icon: 'close' },
     ...warnings.map((warning) => ({
       label: describeAwardWarning(warning).label,
@@ -36,7 +39,7 @@ export function CandidateRow({ candidate, shift, now, onAssign }) {
   const tags = listTags(candidate);
   const summary = (
     <Row gap="md" style={styles.topAligned}>
-      {!isLargeText && <Avatar name={name} tone={isEligible ? undefined : 'neutral'} />}
+      {!isLargeText && <Avatar name={name} size={AVATAR_SIZE} tone={isEligible ? undefined : 'neutral'} />}
       <View style={styles.text}>
         <Row gap="xs">
           <Text variant="bodyLargeStrong" style={styles.name}>
@@ -47,51 +50,54 @@ export function CandidateRow({ candidate, shift, now, onAssign }) {
         <Text variant="caption" tone="secondary">
           {description}
         </Text>
-        {tags.length > 0 && (
-          <Row wrap gap="xs" style={styles.tags}>
-            {tags.map((tag) => (
-              <Tag key={tag.label} {...tag} />
-            ))}
-          </Row>
-        )}
       </View>
     </Row>
   );
 
   return (
-    <Row gap="xs">
-      {phone ? (
-        <Touchable
-          aria-label={[`Call ${name}`, description, ...tags.map(({ label }) => label)].join('. ')}
-          onPress={() => callPhone(phone)}
-          style={styles.summary}
-        >
-          {summary}
-        </Touchable>
-      ) : (
-        <View accessible style={styles.summary}>
-          {summary}
-        </View>
+    <View style={styles.row}>
+      <Row gap="xs">
+        {phone ? (
+          <Touchable
+            aria-label={`Call ${name}. ${description}`}
+            onPress={() => callPhone(phone)}
+            style={styles.summary}
+          >
+            {summary}
+          </Touchable>
+        ) : (
+          <View accessible style={styles.summary}>
+            {summary}
+          </View>
+        )}
+        {isEligible && (
+          <Button
+            variant="text"
+            label="Assign"
+            aria-label={`Assign ${name}`}
+            disabled={!isOnline}
+            onPress={() => onAssign(candidate)}
+            style={styles.assignButton}
+          />
+        )}
+      </Row>
+      {tags.length > 0 && (
+        <Row accessible wrap gap="xs" style={!isLargeText && styles.indented}>
+          {tags.map((tag) => (
+            <Tag key={tag.label} {...tag} />
+          ))}
+        </Row>
       )}
-      {isEligible && (
-        <Button
-          variant="text"
-          label="Assign"
-          aria-label={`Assign ${name}`}
-          disabled={!isOnline}
-          onPress={() => onAssign(candidate)}
-          style={styles.assignButton}
-        />
-      )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, paddingVertical: SPACING.md, borderRadius: RADIUS.input },
+  row: { gap: SPACING.xs, paddingVertical: SPACING.sm },
+  summary: { flex: 1, justifyContent: 'center', minHeight: SIZE.touchTarget, borderRadius: RADIUS.input },
   topAligned: { alignItems: 'flex-start' },
   text: { flex: 1 },
   name: { flexShrink: 1 },
-  tags: { marginTop: SPACING.xs },
+  indented: { marginLeft: AVATAR_SIZE + SPACING.md },
   assignButton: { marginRight: -SPACING.sm },
 });

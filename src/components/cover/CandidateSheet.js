@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { buildCandidateRows } from '../../utils/coverRows';
 import { formatShiftTimes } from '../../utils/dateTimeFormat';
+import { NoMatches } from '../people/NoMatches';
 import { CandidateRow } from './CandidateRow';
 
 /** A searchable list of every active worker for `shift`. */
@@ -48,11 +49,11 @@ function CandidateList({ candidates, ...rowProps }) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <EmptyState
-            compact
-            icon="magnify"
-            title={candidates.length > 0 ? 'No matches' : 'No active workers yet'}
-          />
+          candidates.length > 0 ? (
+            <NoMatches />
+          ) : (
+            <EmptyState icon="account-group-outline" title="No active workers yet" />
+          )
         }
       />
     </>

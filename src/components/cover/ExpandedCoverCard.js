@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconRow, QueryState, Row, Skeleton, SkeletonGroup, Text, Touchable } from '..';
+import { Card, IconRow, QueryState, Row, Text, Touchable } from '..';
 import { INELIGIBILITY_ICONS, UNAVAILABILITY_REASON_DISPLAY } from '../../constants/labels/cover';
-import { RADIUS, SIZE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useCandidates } from '../../hooks/useCover';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatUnavailability } from '../../utils/coverText';
 import { formatShiftTimes } from '../../utils/dateTimeFormat';
 import { FeaturedName } from '../people/FeaturedName';
 import { AssignSection } from './AssignSection';
+import { CandidatesSkeleton } from './CoverSkeletons';
 import { OfferSection } from './OfferSection';
 import { StartsInTag } from './StartsInTag';
 
@@ -61,7 +62,7 @@ function VacancyCause({ unavailability }) {
   }
   const { isTimeOff, reason, note } = unavailability;
   return (
-    <>
+    <View style={styles.cause}>
       <IconRow icon={isTimeOff ? INELIGIBILITY_ICONS.time_off : UNAVAILABILITY_REASON_DISPLAY[reason].icon}>
         {formatUnavailability(unavailability)}
       </IconRow>
@@ -70,26 +71,12 @@ function VacancyCause({ unavailability }) {
           {note}
         </IconRow>
       )}
-    </>
-  );
-}
-
-function CandidatesSkeleton() {
-  return (
-    <SkeletonGroup style={styles.skeleton}>
-      <Skeleton height={SIZE.button} radius={RADIUS.round} />
-      {['60%', '45%', '55%'].map((width) => (
-        <Row key={width} gap="md">
-          <Skeleton width={40} height={40} radius={RADIUS.round} />
-          <Skeleton width={width} />
-        </Row>
-      ))}
-    </SkeletonGroup>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACING.sm },
+  card: { gap: SPACING.md, paddingBottom: SPACING.sm },
   summary: { flexShrink: 1 },
-  skeleton: { gap: SPACING.xl, paddingBottom: SPACING.lg },
+  cause: { gap: SPACING.xs },
 });

@@ -39,7 +39,11 @@ export function OfferActions({ offer, now }) {
         />
       )}
       {error && error.code !== reason?.code && (
-        <SaveNotice error={error} onRetry={() => sendResponse(lastResponse)} />
+        <SaveNotice
+          error={error}
+          errorTitle={lastResponse === 'accept' ? 'Not accepted' : 'Not declined'}
+          onRetry={() => sendResponse(lastResponse)}
+        />
       )}
       <Columns>
         <Button

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, IconRow, Notice, Row, Text } from '..';
 import { OFFER_OUTCOME_DISPLAY } from '../../constants/labels/cover';
-import { SIZE } from '../../constants/theme';
+import { SIZE, SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getLocalDate, getMinutesBetween } from '../../utils/dateTime';
 import {
@@ -30,7 +30,7 @@ export function OfferCard({ offer, now }) {
   const clockChange = formatClockChange(offer, timeZone);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row spread wrap>
         <View accessible role="heading" aria-level={2}>
           <Text tone="secondary">
@@ -42,11 +42,13 @@ export function OfferCard({ offer, now }) {
         </View>
         <StartsInTag start={offer.start} now={now} urgentTone="warning" />
       </Row>
-      <IconRow icon="account-heart-outline">
-        {[offer.participantFirstName, offer.suburb].filter(Boolean).join(' · ')}
-      </IconRow>
-      <IconRow icon="timer-sand">{formatWorkload(offer)}</IconRow>
-      {clockChange && <IconRow icon="sun-clock-outline">{clockChange}</IconRow>}
+      <View style={styles.facts}>
+        <IconRow icon="account-heart-outline">
+          {[offer.participantFirstName, offer.suburb].filter(Boolean).join(' · ')}
+        </IconRow>
+        <IconRow icon="timer-sand">{formatWorkload(offer)}</IconRow>
+        {clockChange && <IconRow icon="sun-clock-outline">{clockChange}</IconRow>}
+      </View>
       {isOfferOpen(offer) ? (
         <OfferActions key={offer.id} offer={offer} now={now} />
       ) : (
@@ -74,5 +76,7 @@ function OutcomeNotice({ offer: { outcome, shiftId } }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  facts: { gap: SPACING.xs },
   outcome: { minHeight: SIZE.button },
 });

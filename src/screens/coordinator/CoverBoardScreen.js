@@ -1,17 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import {
-  Card,
-  EmptyState,
-  ListRow,
-  Notice,
-  QueryList,
-  Screen,
-  SectionTitle,
-  SkeletonCards,
-} from '../../components';
+import { Card, EmptyState, ListRow, Notice, QueryList, Screen, SectionTitle } from '../../components';
 import { CollapsedCoverCard } from '../../components/cover/CollapsedCoverCard';
+import { CoverBoardSkeleton } from '../../components/cover/CoverSkeletons';
 import { ExpandedCoverCard } from '../../components/cover/ExpandedCoverCard';
 import { LinkedCoverShift } from '../../components/cover/LinkedCoverShift';
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
@@ -72,7 +64,7 @@ function CoverList({ linkedShiftId, onOpenTimeOff }) {
       getItemType={({ type }) => type}
       renderItem={renderRow}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: COVER_KEY })}
-      skeleton={<SkeletonCards count={3} lineCount={3} />}
+      skeleton={<CoverBoardSkeleton />}
       header={
         <>
           <OfflineBanner
