@@ -1,10 +1,9 @@
-import { Button, Card, EmptyState, IconRow, QueryList, SaveNotice, Screen, SkeletonCards } from '..';
+import { Button, Card, IconRow, QueryList, SaveNotice, Screen, SkeletonCards } from '..';
 import { IMPORT_KIND_DISPLAY, IMPORT_ROW_STATUS_DISPLAY } from '../../constants/labels/imports';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useImport, useImportPreview } from '../../hooks/useImports';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatCount } from '../../utils/text';
+import { ImportColumnsCard } from './ImportColumnsCard';
 import { ImportRowCard } from './ImportRowCard';
 import { ImportSummary } from './ImportSummary';
 
@@ -16,14 +15,6 @@ function sortRowsByStatus(rows) {
 
 function countImportableRows(preview) {
   return preview?.invalidCount === 0 ? preview.newCount + preview.updatedCount : 0;
-}
-
-function FileRefusal({ error }) {
-  const message = useErrorMessage(error);
-  useAnnouncement(message);
-  return (
-    <EmptyState icon="file-alert-outline" tone="warning" title="Couldn’t use this file" message={message} />
-  );
 }
 
 /**
@@ -88,7 +79,8 @@ export function ImportPreview({ kind, file, choice, onImported }) {
       {isRefused ? (
         <>
           {fileCard}
-          <FileRefusal error={query.error} />
+          <SaveNotice error={query.error} errorTitle="Couldn’t use this file" />
+          <ImportColumnsCard kind={kind} />
         </>
       ) : (
         <QueryList

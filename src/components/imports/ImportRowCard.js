@@ -14,7 +14,7 @@ export function ImportRowCard({ row }) {
 
   return (
     <Card accessible edgeTone={isInvalid ? 'danger' : undefined}>
-      <Row spread>
+      <Row spread wrap>
         <View style={styles.heading}>
           <Text variant="caption" tone="secondary">{`Row ${row.rowNumber}`}</Text>
           <Text variant="cardTitle">{row.name || 'No name'}</Text>
@@ -41,5 +41,5 @@ export function ImportRowCard({ row }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flex: 1 },
+  heading: { flexShrink: 1 },
 });

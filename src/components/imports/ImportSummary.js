@@ -2,9 +2,15 @@ import { Columns, Notice, NumberTile } from '..';
 import { IMPORT_ROW_STATUS_DISPLAY } from '../../constants/labels/imports';
 import { formatCount } from '../../utils/text';
 
-const DATE_ORDER_MESSAGES = {
-  assumed_day_first: 'Dates were read day first, so 03/04/2028 is 3 April. Check them below.',
-  month_first: 'This file puts the month first, so 03/04/2028 was read as 4 March. Check the dates below.',
+const DATE_ORDER_NOTICES = {
+  assumed_day_first: {
+    title: 'Dates were read day first',
+    message: '03/04/2028 means 3 April. Check them below.',
+  },
+  month_first: {
+    title: 'This file puts the month first',
+    message: '03/04/2028 means 4 March. Check the dates below.',
+  },
 };
 
 function CountTile({ status, count }) {
@@ -41,8 +47,8 @@ export function ImportSummary({ preview }) {
           message="Rosella has everything in this file."
         />
       )}
-      {invalidCount === 0 && dateOrder in DATE_ORDER_MESSAGES && (
-        <Notice icon="calendar-question" message={DATE_ORDER_MESSAGES[dateOrder]} />
+      {invalidCount === 0 && dateOrder in DATE_ORDER_NOTICES && (
+        <Notice icon="calendar-question" {...DATE_ORDER_NOTICES[dateOrder]} />
       )}
       {invalidCount === 0 && ignoredColumns.length > 0 && (
         <Notice
