@@ -48,7 +48,7 @@ export function ParticipantFields({ form, hasFutureShifts }) {
           icon="map-marker-outline"
           hint={
             hasFutureShifts
-              ? 'Changing it also moves their upcoming shifts at this address.'
+              ? 'Upcoming shifts at this address move with it.'
               : 'Include the suburb, for directions.'
           }
           onChangeText={clearSavedCoordinates}
@@ -69,7 +69,7 @@ export function ParticipantFields({ form, hasFutureShifts }) {
           multiline
           minLineCount={2}
           placeholder="Peanut allergy: EpiPen is in the top drawer"
-          hint="One on each line. Shown first."
+          hint="One on each line."
         />
         <TextField
           {...getFieldProps('supportSummary')}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EmptyState, Notice, QueryList, SectionTitle } from '..';
+import { Card, EmptyState, ListRow, QueryList, SectionTitle } from '..';
 import { useServices } from '../../contexts/ServicesContext';
 import { useParticipants } from '../../hooks/useParticipants';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -8,19 +8,9 @@ import { useUsers } from '../../hooks/useUsers';
 import { getLocalDate } from '../../utils/dateTime';
 import { buildParticipantRows, buildUserRows, isPendingWorker } from '../../utils/peopleRows';
 import { formatCount } from '../../utils/text';
+import { NoMatches } from './NoMatches';
 import { ParticipantCard } from './ParticipantCard';
 import { UserCard } from './UserCard';
-
-function NoMatches() {
-  return (
-    <EmptyState
-      icon="magnify"
-      tone="neutral"
-      title="No matches"
-      message="Check the spelling, or try fewer words."
-    />
-  );
-}
 
 function SectionedList({ renderPerson, ...listProps }) {
   return (
@@ -47,12 +37,16 @@ export function UserList({ searchText, onAdd }) {
   // The only user of a new organisation is the coordinator who is looking at the list.
   const isNewOrganisation = users.length === 1 && !searchText;
 
-  const pendingNotice = (
-    <Notice
-      icon="account-clock-outline"
-      title={formatCount(pendingCount, 'pending worker')}
-      action={{ label: 'Invite and activate', onPress: () => navigation.navigate('InviteWorkers') }}
-    />
+  const inviteLink = (
+    <Card padded={false} tone="info">
+      <ListRow
+        icon="send-outline"
+        tone="info"
+        title="Invite and activate"
+        subtitle={formatCount(pendingCount, 'pending worker')}
+        onPress={() => navigation.navigate('InviteWorkers')}
+      />
+    </Card>
   );
   const noWorkers = (
     <EmptyState
@@ -67,7 +61,7 @@ export function UserList({ searchText, onAdd }) {
     <SectionedList
       query={query}
       items={isNewOrganisation ? [] : buildUserRows(users, searchText)}
-      header={pendingCount > 1 && !searchText && pendingNotice}
+      header={pendingCount > 1 && !searchText && inviteLink}
       empty={searchText ? <NoMatches /> : noWorkers}
       renderPerson={(user) => <UserCard user={user} today={today} />}
     />

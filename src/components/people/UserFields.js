@@ -9,7 +9,7 @@ const ROLE_OPTIONS = ['worker', 'coordinator'].map((role) => ({ value: role, lab
 
 function getRoleHint(role, user) {
   if (role === 'worker') {
-    return 'Workers see their own shifts and the participants they support.';
+    return 'Workers see only their own shifts and participants.';
   }
   const hint = 'Coordinators manage the roster, people, incidents and timesheets.';
   return user?.futureShiftCount
@@ -68,7 +68,7 @@ export function UserFields({ form, user }) {
             control={control}
             name="active"
             label="Activate now"
-            hint="They can sign in and be rostered straight away. Otherwise they wait for you to activate them."
+            hint="They can sign in and be rostered straight away."
           />
         )}
       </FormSection>
@@ -76,7 +76,7 @@ export function UserFields({ form, user }) {
         <TextField
           {...getFieldProps('payrollId')}
           icon="card-account-details-outline"
-          hint="Included in timesheet exports."
+          hint="Included in the payroll export."
           autoCapitalize="characters"
           autoCorrect={false}
         />

@@ -1,9 +1,10 @@
 import { EmptyState } from '..';
+import { NoMatches } from '../people/NoMatches';
 
 /** Explains a roster with no rows: the search, the status filters, or a week without shifts. */
 export function RosterEmptyState({ searchText, statuses, onClearFilters, onCreateShift }) {
   if (searchText !== '') {
-    return <EmptyState icon="account-search-outline" title="No one by that name" message="Check the spelling, or try part of the name." />;
+    return <NoMatches />;
   }
   if (statuses.length > 0) {
     return (

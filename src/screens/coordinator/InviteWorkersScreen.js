@@ -4,17 +4,17 @@ import { z } from 'zod';
 import {
   Button,
   Card,
+  Divider,
   EmptyState,
   Icon,
+  IconRow,
   ListRow,
   QueryList,
-  Row,
   SaveNotice,
   Screen,
   SectionTitle,
   SwitchRow,
   Tag,
-  Text,
   useSnackbar,
 } from '../../components';
 import { USER_STATUS_DISPLAY } from '../../constants/labels/people';
@@ -39,11 +39,7 @@ function WorkerOption({ worker, isSelected, onPress }) {
   return (
     <Card padded={false} role="checkbox" aria-checked={isSelected} onPress={onPress}>
       <ListRow title={worker.name} subtitle={worker.email} leading={checkbox}>
-        {displayStatus !== 'not_invited' && (
-          <Row>
-            <Tag {...USER_STATUS_DISPLAY[displayStatus]} />
-          </Row>
-        )}
+        {displayStatus !== 'not_invited' && <Tag {...USER_STATUS_DISPLAY[displayStatus]} />}
       </ListRow>
     </Card>
   );
@@ -80,7 +76,8 @@ export function InviteWorkersScreen({ navigation }) {
   const header = (
     <>
       <Card>
-        <Text>Each worker is emailed how to sign in.</Text>
+        <IconRow icon="email-outline">Each worker is emailed how to sign in.</IconRow>
+        <Divider />
         <SwitchRow
           label="Activate now"
           hint="They can sign in and be rostered straight away."

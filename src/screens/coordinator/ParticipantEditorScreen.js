@@ -8,15 +8,6 @@ import { ParticipantFields } from '../../components/people/ParticipantFields';
 import { useServices } from '../../contexts/ServicesContext';
 import { useParticipant, useSaveParticipant, useSetParticipantActive } from '../../hooks/useParticipants';
 import { getParticipantFormValues, participantResolver } from '../../utils/peopleForms';
-import { formatCount } from '../../utils/text';
-
-function describeDeactivation({ futureShiftCount }) {
-  const shiftText =
-    futureShiftCount > 0
-      ? `${formatCount(futureShiftCount, 'upcoming shift')} will be cancelled.`
-      : 'They have no upcoming shifts.';
-  return `${shiftText} Their past shifts, notes and incidents are kept.`;
-}
 
 function ParticipantForm({ query }) {
   const participant = query.data;
@@ -29,7 +20,7 @@ function ParticipantForm({ query }) {
   const form = useForm({
     resolver: participantResolver,
     values: getParticipantFormValues(participant),
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: { keepDirty: true, keepDirtyValues: true },
   });
 
   function saveParticipant({ coordinates, ...values }) {
@@ -52,7 +43,12 @@ function ParticipantForm({ query }) {
       {participant?.active === false && <DeactivatedParticipantNotice participant={participant} />}
       <ParticipantFields form={form} hasFutureShifts={participant?.futureShiftCount > 0} />
       {participant?.active && (
-        <DeactivateButton query={query} activation={activation} message={describeDeactivation(participant)} />
+        <DeactivateButton
+          query={query}
+          activation={activation}
+          shiftOutcome="be cancelled"
+          message="Their past shifts, notes and incidents are kept."
+        />
       )}
     </FormScreen>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { Card, FormScreen, ListRow, QueryState, Screen, useSnackbar } from '../../components';
 import { DeactivateButton } from '../../components/people/DeactivateButton';
@@ -8,15 +8,6 @@ import { UserStatusCard } from '../../components/people/UserStatusCard';
 import { useSession } from '../../hooks/useSession';
 import { useSaveUser, useSetUserActive, useUser } from '../../hooks/useUsers';
 import { existingUserResolver, getUserFormValues, newUserResolver } from '../../utils/peopleForms';
-import { formatCount } from '../../utils/text';
-
-function describeDeactivation({ futureShiftCount }) {
-  const shiftText =
-    futureShiftCount > 0
-      ? `${formatCount(futureShiftCount, 'upcoming shift')} will become unfilled.`
-      : 'They have no upcoming shifts.';
-  return `${shiftText} They’ll lose access straight away. Their past hours, notes and incidents are kept.`;
-}
 
 function UserForm({ query }) {
   const user = query.data;
@@ -28,8 +19,9 @@ function UserForm({ query }) {
   const form = useForm({
     resolver: user ? existingUserResolver : newUserResolver,
     values: getUserFormValues(user),
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: { keepDirty: true, keepDirtyValues: true },
   });
+  const role = useWatch({ control: form.control, name: 'role' });
 
   function saveUser(values) {
     saving.mutate(values, {
@@ -39,7 +31,7 @@ function UserForm({ query }) {
 
   return (
     <FormScreen
-      title={user ? `Edit ${user.role}` : 'Invite worker'}
+      title={user ? `Edit ${user.role}` : `Invite ${role}`}
       form={form}
       onSubmit={saveUser}
       submitLabel={user ? 'Save changes' : 'Send invite'}
@@ -60,7 +52,12 @@ function UserForm({ query }) {
       )}
       <UserFields form={form} user={user} />
       {user && user.status !== 'deactivated' && (
-        <DeactivateButton query={query} activation={activation} message={describeDeactivation(user)} />
+        <DeactivateButton
+          query={query}
+          activation={activation}
+          shiftOutcome="become unfilled"
+          message="They’ll lose access straight away. Their past hours, notes and incidents are kept."
+        />
       )}
     </FormScreen>
   );

@@ -59,7 +59,7 @@ describe('People list', () => {
       buildUser({ name, status: 'pending', invitedAt: null }),
     );
     const app = await renderPeople({ users });
-    await pressButton('Invite and activate');
+    await pressButton(/Invite and activate/);
     await pressCheckbox(/Tom Walsh/);
 
     await pressButton('Invite 1 worker');
