@@ -101,5 +101,14 @@ defineScreenshots(
       },
     },
     { name: 'board-offline', isOffline: true, open: openBoard },
+    {
+      name: 'offer-failed',
+      async open({ page }) {
+        await openBoard({ page });
+        await page.route('**/shifts/*/offers', (route) => route.fulfill({ status: 500 }));
+        await pressButton(page, 'Offer to available');
+        await page.getByText('Offers not sent').waitFor();
+      },
+    },
   ].map((entry) => ({ user: 'coordinator', ...entry })),
 );

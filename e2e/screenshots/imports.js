@@ -50,6 +50,15 @@ const entries = [
       await page.getByText('2 workers added').waitFor();
     },
   },
+  {
+    name: 'failed-check',
+    failing: '/imports',
+    async open({ page }) {
+      await openImport(page, STAFF_LINES);
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
+  { name: 'offline', isOffline: true, open: ({ page }) => openImport(page) },
 ];
 
 defineScreenshots(entries.map((entry) => ({ user: 'coordinator', ...entry })));

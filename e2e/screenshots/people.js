@@ -89,6 +89,15 @@ const entries = [
       await page.getByRole('button', { name: 'Deactivate' }).scrollIntoViewIfNeeded();
     },
   },
+  { name: 'participants-empty', isEmpty: true, open: ({ page }) => openParticipantList(page) },
+  {
+    name: 'no-matches',
+    async open({ page }) {
+      await openTab(page, 'People');
+      await page.getByLabel('Search workers').fill('Quentin');
+    },
+  },
+  { name: 'offline', isOffline: true, open: ({ page }) => openTab(page, 'People') },
 ];
 
 defineScreenshots(entries.map((entry) => ({ user: 'coordinator', ...entry })));

@@ -34,6 +34,12 @@ async function addLongNameShifts({ organisation }) {
   });
 }
 
+async function addOneShift({ organisation }) {
+  const worker = await organisation.addWorker();
+  const participant = await organisation.addParticipant();
+  return organisation.addShift({ participant, worker, start: '2027-03-12 09:00', end: '2027-03-12 13:00' });
+}
+
 async function openDayList(page) {
   await pressButton(page, 'Wednesday 10 March: 10:00');
 }
@@ -44,6 +50,17 @@ async function openSeriesShift(page) {
   await waitForText(page, 'Edit shift');
 }
 
+async function saveSeriesChange(page) {
+  await openSeriesShift(page);
+  await pickTime(page, 'End', '14:00');
+  await pressButton(page, 'Save shift');
+  await pressButton(page, 'This and following');
+}
+
+function openScheduledShift(page) {
+  return pressButton(page, /scheduled$/);
+}
+
 async function openClashingShift(page) {
   await pressButton(page, 'Create shift');
   await selectOption(page, 'Participant', LONG_PARTICIPANT_NAME);
@@ -51,6 +68,7 @@ async function openClashingShift(page) {
 }
 
 const demo = { user: 'coordinator' };
+const oneShift = { user: 'coordinator', isEmpty: true, arrange: addOneShift };
 const longNames = { user: 'coordinator', isEmpty: true, arrange: addLongNameShifts };
 
 defineScreenshots([
@@ -171,10 +189,7 @@ defineScreenshots([
     ...longNames,
     failing: '/shift-series',
     async open({ page }) {
-      await openSeriesShift(page);
-      await pickTime(page, 'End', '14:00');
-      await pressButton(page, 'Save shift');
-      await pressButton(page, 'This and following');
+      await saveSeriesChange(page);
       await waitForText(page, 'Not saved');
     },
   },
@@ -209,6 +224,55 @@ defineScreenshots([
     async open({ page }) {
       await pressButton(page, /^[^;]*completed$/);
       await waitForText(page, 'View timesheet');
+    },
+  },
+  {
+    name: 'editor-stale',
+    ...oneShift,
+    async open({ page, account, arranged: { id, version } }) {
+      await openScheduledShift(page);
+      await pickTime(page, 'End', '14:00');
+      await account.api.patch(`/shifts/${id}`, { version, notes: 'Gate code 1234' });
+      await waitForText(page, 'Load latest');
+    },
+  },
+  {
+    name: 'editor-cant-attend',
+    ...oneShift,
+    async open({ page }) {
+      await openScheduledShift(page);
+      await pressButton(page, 'Can’t attend');
+    },
+  },
+  {
+    name: 'editor-cancelled',
+    ...oneShift,
+    async open({ page, account, arranged: shift }) {
+      await account.api.post(`/shifts/${shift.id}/cancel`, { requestedBy: 'participant' });
+      await pressButton(page, /cancelled$/);
+      await waitForText(page, 'Notice given');
+    },
+  },
+  {
+    name: 'editor-loading',
+    ...oneShift,
+    loading: '/shifts/',
+    open: ({ page }) => openScheduledShift(page),
+  },
+  {
+    name: 'editor-saving',
+    ...longNames,
+    loading: '/shift-series',
+    open: ({ page }) => saveSeriesChange(page),
+  },
+  {
+    name: 'saved',
+    ...oneShift,
+    async open({ page }) {
+      await openScheduledShift(page);
+      await pickTime(page, 'End', '14:00');
+      await pressButton(page, 'Save shift');
+      await waitForText(page, 'Shift saved');
     },
   },
 ]);
