@@ -14,13 +14,15 @@ from rosella.imports.rows import ParsedRow
 from rosella.models.participant import Participant
 from rosella.models.user import User
 
+WORD_PATTERN = re.compile(r"\w+")
+
 PersonT = TypeVar("PersonT", User, Participant)
 ItemT = TypeVar("ItemT")
 
 
 def normalise_key(text: str) -> str:
     """Drop letter case and punctuation, in which two spellings of a name or address differ."""
-    return " ".join(re.findall(r"\w+", re.sub("['\u2019]", "", text.casefold())))
+    return " ".join(WORD_PATTERN.findall(text.casefold().replace("'", "").replace("’", "")))
 
 
 def is_same_value(field: str, stored_value: Any, value: Any) -> bool:
