@@ -58,6 +58,19 @@ def test_entry_that_changed_after_it_was_loaded_is_refused(coordinator_client, w
     assert get_error(response) == (409, "entry_changed")
 
 
+def test_entry_with_a_correction_request_since_it_was_loaded_is_refused(
+    coordinator_client, worker_client, worker
+):
+    set_time("2027-03-08 14:00")
+    shift = create_entry(worker)
+    loaded_version = get_only_row(coordinator_client)["version"]
+    post_correction_request(worker_client, shift, "09:00", "13:30")
+
+    response = post_approval(coordinator_client, shift, version=loaded_version)
+
+    assert get_error(response) == (409, "entry_changed")
+
+
 def test_unflagged_approval_leaves_flagged_entries(coordinator_client, worker):
     create_entry(worker, "01:00", "02:00", clock_out="03:00")
     create_entry(worker)

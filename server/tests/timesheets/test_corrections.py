@@ -76,7 +76,12 @@ def test_shift_that_has_not_started_cannot_be_corrected(coordinator_client, work
 
 @pytest.mark.parametrize(
     ("clock_in", "clock_out", "expected_approved"),
-    [("09:00", "13:01", False), ("10:00", "14:00", False), ("09:00", "13:00", True)],
+    [
+        ("09:01", "13:00", False),
+        ("09:00", "13:01", False),
+        ("10:00", "14:00", False),
+        ("09:00", "13:00", True),
+    ],
 )
 def test_correction_to_other_minutes_clears_the_approval(
     coordinator_client, shift, clock_in, clock_out, expected_approved

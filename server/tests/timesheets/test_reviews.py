@@ -60,6 +60,14 @@ def test_accepted_events_become_the_workers_hours(coordinator_client, worker, sh
     )
 
 
+def test_earliest_clock_in_and_latest_clock_out_are_accepted(
+    coordinator_client, worker, shift, cancelled_event_ids
+):
+    event_ids = cancelled_event_ids + clock_shift(shift, "09:10", "12:00", synced_at="15:00")
+
+    assert post_review(coordinator_client, "accept", shift, worker, event_ids).json["clockedMinutes"] == 245
+
+
 def test_worked_shift_is_not_also_a_short_notice_cancellation(
     coordinator_client, worker, shift, cancelled_event_ids
 ):
