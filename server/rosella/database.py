@@ -4,11 +4,12 @@ import sqlite3
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from typing import Any
 
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import Connection, event
+from sqlalchemy import Connection, event, insert
 from sqlalchemy.orm import Session
 
 from rosella.errors import ApiError
@@ -82,3 +83,8 @@ def open_transaction(*, is_write: bool) -> Iterator[None]:
         raise
     finally:
         restart_transaction(is_write=False)
+
+
+def insert_rows(model: type[Base], rows: list[dict[str, Any]]) -> None:
+    """Insert many rows with the same keys, without the ORM's cost for each row."""
+    db.session.execute(insert(model).execution_options(dml_strategy="raw"), rows)

@@ -4,12 +4,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import func, insert, select, update
+from sqlalchemy import func, select, update
 
 from rosella.alerts.schemas import AlertListResponse
 from rosella.alerts.tasks import deliver_alerts
 from rosella.alerts.titles import TITLE_BY_KIND
-from rosella.database import db
+from rosella.database import db, insert_rows
 from rosella.emails.service import NewEmail, queue_emails
 from rosella.live_updates import list_coordinator_ids
 from rosella.models.alert import Alert, AlertKind
@@ -67,7 +67,7 @@ def write_alerts(alerts: list[NewAlert], *, now: datetime) -> None:
         }
         for alert_id, alert in zip(alert_ids, alerts, strict=True)
     ]
-    db.session.execute(insert(Alert), rows)
+    insert_rows(Alert, rows)
     enqueue_after_commit(deliver_alerts, alert_ids)
     if urgent_alerts := [alert for alert in alerts if alert.is_urgent]:
         queue_alert_emails(urgent_alerts, now)

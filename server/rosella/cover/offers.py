@@ -2,8 +2,6 @@
 
 from datetime import datetime
 
-from sqlalchemy import insert
-
 from rosella.alerts.service import alert_users
 from rosella.cover.eligibility import Assignment, find_ineligibility_reasons, validate_eligibility
 from rosella.cover.errors import AlreadyCoveredError, CoverNotNeededError, OfferClosedError
@@ -12,7 +10,7 @@ from rosella.cover.pending_offers import alert_if_nobody_is_waiting
 from rosella.cover.received_offers import get_offer_outcome
 from rosella.cover.schemas import OfferOutcome, OfferResponse
 from rosella.cover.unavailability import validate_shift_not_ended
-from rosella.database import db
+from rosella.database import insert_rows
 from rosella.live_updates import publish_change
 from rosella.models.alert import AlertKind
 from rosella.models.base import create_id
@@ -47,7 +45,7 @@ def insert_offers(shift: Shift, worker_ids: list[str], now: datetime) -> list[Of
         "responded_at": None,
     }
     rows = [{**shared_values, "id": create_id(), "worker_id": worker_id} for worker_id in worker_ids]
-    db.session.execute(insert(CoverOffer), rows)
+    insert_rows(CoverOffer, rows)
     return [OfferResponse.model_validate(row) for row in rows]
 
 

@@ -3,9 +3,9 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import exists, insert, select
+from sqlalchemy import exists, select
 
-from rosella.database import db
+from rosella.database import db, insert_rows
 from rosella.emails.tasks import send_due_emails
 from rosella.models.outbound_email import OutboundEmail
 from rosella.task_queue import enqueue_after_commit
@@ -21,7 +21,7 @@ class NewEmail:
 def queue_emails(emails: list[NewEmail], *, now: datetime) -> None:
     if emails:
         rows = [{**vars(email), "created_at": now, "next_attempt_at": now} for email in emails]
-        db.session.execute(insert(OutboundEmail), rows)
+        insert_rows(OutboundEmail, rows)
         enqueue_after_commit(send_due_emails)
 
 
