@@ -1,13 +1,14 @@
 """Writes the append-only audit trail."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
+from functools import cache
 from typing import Any
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
 
-from rosella.database import db
+from rosella.database import db, insert_rows
 from rosella.models.audit_event import AuditEvent
 from rosella.models.base import OrganisationRecord
 from rosella.models.user import User
@@ -27,6 +28,15 @@ def assign_values(record: object, values: Mapping[str, Any]) -> Changes:
     return changes
 
 
+@cache
+def get_json_name(attribute_name: str) -> str:
+    return to_camel(attribute_name)
+
+
+def serialise_changes(changes: Changes) -> dict[str, Any]:
+    return {get_json_name(name): to_jsonable_python(change) for name, change in changes.items()}
+
+
 def record_audit_event(
     record: OrganisationRecord, action: str, changes: Changes, *, actor: User | None, now: datetime
 ) -> None:
@@ -39,6 +49,29 @@ def record_audit_event(
             record_type=record.__tablename__,
             record_id=record.id,
             action=action,
-            changes={to_camel(name): to_jsonable_python(change) for name, change in changes.items()},
+            changes=serialise_changes(changes),
         )
     )
+
+
+def record_audit_events(
+    model: type[OrganisationRecord],
+    action: str,
+    record_changes: Sequence[tuple[str, Changes]],
+    *,
+    actor: User,
+    now: datetime,
+) -> None:
+    """Insert an event for each (record id, changes) without ORM objects, which shortens the write lock."""
+    shared_values = {
+        "org_id": actor.org_id,
+        "actor_id": actor.id,
+        "created_at": now,
+        "record_type": model.__tablename__,
+        "action": action,
+    }
+    rows = [
+        shared_values | {"record_id": record_id, "changes": serialise_changes(changes)}
+        for record_id, changes in record_changes
+    ]
+    insert_rows(AuditEvent, rows)

@@ -87,4 +87,5 @@ def open_transaction(*, is_write: bool) -> Iterator[None]:
 
 def insert_rows(model: type[Base], rows: list[dict[str, Any]]) -> None:
     """Insert many rows with the same keys, without the ORM's cost for each row."""
-    db.session.execute(insert(model).execution_options(dml_strategy="raw"), rows)
+    if rows:
+        db.session.execute(insert(model).execution_options(dml_strategy="raw"), rows)

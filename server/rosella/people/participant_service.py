@@ -2,7 +2,7 @@ from collections.abc import Mapping
 from datetime import datetime
 from typing import Any
 
-from rosella.audit import assign_values, record_audit_event
+from rosella.audit import assign_values, record_audit_events
 from rosella.database import db
 from rosella.live_updates import publish_change
 from rosella.models.participant import Participant
@@ -83,18 +83,18 @@ def update_participants(
 ) -> None:
     """Set the values with their effects. A new address clears coordinates that are not sent with it."""
     previous_address_by_id = {}
-    changed_ids = []
+    changes_by_id = {}
     for participant, values in values_by_participant.items():
         cleared_values: dict[str, None] = {}
         if values.get("address", participant.address) != participant.address:
             previous_address_by_id[participant.id] = participant.address
             cleared_values = {"lat": None, "lng": None}
         if changes := assign_values(participant, cleared_values | values):
-            record_audit_event(participant, "edit", changes, actor=coordinator, now=now)
-            changed_ids.append(participant.id)
+            changes_by_id[participant.id] = changes
+    record_audit_events(Participant, "edit", list(changes_by_id.items()), actor=coordinator, now=now)
     if previous_address_by_id:
         move_home_shifts(previous_address_by_id, coordinator=coordinator, now=now)
-    if changed_ids:
+    if changed_ids := list(changes_by_id):
         recheck_participant_entries(changed_ids, now)
         worker_ids = db.session.scalars(select_rostered_worker_ids(changed_ids, now)).all()
         publish_change("participant", changed_ids[0], org_id=coordinator.org_id, worker_ids=worker_ids)
