@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import joinedload
 
 from rosella.alerts.service import alert_coordinators
@@ -101,5 +101,7 @@ def sign_up(body: CreateOrganisationRequest, *, now: datetime) -> SessionRespons
 
 
 def sign_out(session: UserSession) -> None:
-    session.user.push_token = None
     db.session.delete(session)
+    # The push token may belong to another session of this user.
+    if not db.session.scalar(select(exists().where(UserSession.user_id == session.user_id))):
+        session.user.push_token = None

@@ -51,3 +51,13 @@ def test_push_token_is_stored(worker, worker_client):
     worker_client.put("/me/push-token", json={"pushToken": "installation-1"})
 
     assert worker.push_token == "installation-1"
+
+
+@pytest.mark.parametrize(("session_count", "expected_token"), [(1, None), (2, "installation-1")])
+def test_only_the_last_sign_out_clears_the_push_token(worker, session_count, expected_token):
+    worker.push_token = "installation-1"
+    clients = [create_client(worker) for _ in range(session_count)]
+
+    clients[0].post("/auth/sign-out")
+
+    assert worker.push_token == expected_token
