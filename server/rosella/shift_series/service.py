@@ -103,11 +103,13 @@ def preview_series(body: PreviewSeriesRequest, *, coordinator: User) -> SeriesPr
 def find_retried_series(
     series_id: str | None, values: dict[str, Any], *, coordinator: User
 ) -> ShiftSeries | None:
-    """Without `series_id`, a request is a retry if a stored series has the same `values`."""
+    """Without `series_id`, a request is a retry if an uncancelled series has the same `values`."""
     scope = select_visible_series(coordinator)
     if series_id is None:
-        stored_series = db.session.scalars(scope.filter_by(participant_id=values["participant_id"])).all()
-        return next((series for series in stored_series if series.has_values(values)), None)
+        for series in db.session.scalars(scope.filter_by(participant_id=values["participant_id"])).all():
+            if series.has_values(values) and list_uncancelled_shifts(series):
+                return series
+        return None
     # One form creates a shift or a series, under one id.
     if db.session.get(Shift, series_id):
         raise AlreadyCreatedError(series_id)
