@@ -1,4 +1,4 @@
-"""Celery configuration, and the hand-over from a committed transaction to a task."""
+"""Celery configuration, and task publishing after a commit."""
 
 import logging
 from datetime import datetime, timedelta

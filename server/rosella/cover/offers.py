@@ -6,7 +6,7 @@ from rosella.alerts.service import alert_users
 from rosella.cover.eligibility import Assignment, find_ineligibility_reasons, validate_eligibility
 from rosella.cover.errors import AlreadyCoveredError, CoverNotNeededError, OfferClosedError
 from rosella.cover.offer_recipients import list_active_workers, load_offer_history
-from rosella.cover.pending_offers import alert_if_nobody_is_waiting
+from rosella.cover.pending_offers import alert_declined_shifts
 from rosella.cover.received_offers import get_offer_outcome
 from rosella.cover.schemas import OfferOutcome, OfferResponse
 from rosella.cover.unavailability import validate_shift_not_ended
@@ -99,5 +99,5 @@ def decline_offer(offer_id: str, *, worker: User, now: datetime) -> CoverOffer:
     if outcome == OfferOutcome.OPEN:
         record_response(offer, OfferStatus.DECLINED, now)
         if offer.is_worker_eligible:
-            alert_if_nobody_is_waiting([offer.shift_id], now)
+            alert_declined_shifts([offer.shift_id], now)
     return offer

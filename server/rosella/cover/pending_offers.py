@@ -18,7 +18,7 @@ from rosella.shifts.change_alerts import format_shift_times
 from rosella.shifts.times import is_shift_urgent
 
 
-def alert_if_nobody_is_waiting(shift_ids: Collection[str], now: datetime) -> None:
+def alert_declined_shifts(shift_ids: Collection[str], now: datetime) -> None:
     """Alert for each shift left with no waiting offer. Each of `shift_ids` has just lost one."""
     has_waiting_offer = exists().where(CoverOffer.shift_id == Shift.id, IS_WAITING_OFFER)
     statement = select(Shift).where(Shift.id.in_(shift_ids), Shift.end > now, ~has_waiting_offer)
@@ -66,4 +66,4 @@ def recheck_offers(worker_ids: Collection[str], now: datetime) -> None:
             affected_shift_ids.add(offer.shift_id)
         offer.is_worker_eligible = not reasons
     if affected_shift_ids:
-        alert_if_nobody_is_waiting(affected_shift_ids, now)
+        alert_declined_shifts(affected_shift_ids, now)

@@ -33,7 +33,7 @@ class Selection:
     kept_count: int
 
 
-def select_following(series_id: str, from_shift_id: str, *, coordinator: User, now: datetime) -> Selection:
+def load_selection(series_id: str, from_shift_id: str, *, coordinator: User, now: datetime) -> Selection:
     """A later occurrence is kept if it has started, has ended with no worker, or was changed individually."""
     series = get_or_404(select_visible_series(coordinator), series_id)
     from_shift = get_or_404(
@@ -106,7 +106,7 @@ def build_changes(
 def update_following(
     series_id: str, body: UpdateSeriesRequest, *, coordinator: User, now: datetime
 ) -> SeriesChangeResponse:
-    selection = select_following(series_id, body.from_shift_id, coordinator=coordinator, now=now)
+    selection = load_selection(series_id, body.from_shift_id, coordinator=coordinator, now=now)
     values = read_changed_values(selection.from_shift, body, coordinator=coordinator, now=now)
     plans = plan_update(selection, values, coordinator=coordinator)
     assign_values(
@@ -119,7 +119,7 @@ def update_following(
 def cancel_following(
     series_id: str, body: CancelSeriesRequest, *, coordinator: User, now: datetime
 ) -> SeriesChangeResponse:
-    selection = select_following(series_id, body.from_shift_id, coordinator=coordinator, now=now)
+    selection = load_selection(series_id, body.from_shift_id, coordinator=coordinator, now=now)
     series = selection.series
     last_date = get_local_date(selection.from_shift.start, series.organisation.zone) - timedelta(days=1)
     series.until_date = min(series.until_date, last_date)
