@@ -9,6 +9,45 @@ PUBLIC_ROUTES = {
     ("POST", "/auth/verify"),
     ("POST", "/organisations"),
 }
+WORKER_ROUTES = {
+    ("GET", "/alerts"),
+    ("POST", "/alerts/read"),
+    ("POST", "/auth/refresh"),
+    ("POST", "/auth/sign-out"),
+    ("GET", "/case-notes"),
+    ("POST", "/case-notes"),
+    ("GET", "/case-notes/recent"),
+    ("DELETE", "/case-notes/x"),
+    ("GET", "/case-notes/x"),
+    ("PATCH", "/case-notes/x"),
+    ("POST", "/clock-events"),
+    ("GET", "/incidents"),
+    ("POST", "/incidents"),
+    ("GET", "/incidents/x"),
+    ("POST", "/incidents/x/photos"),
+    ("GET", "/incidents/x/photos/x"),
+    ("POST", "/incidents/x/updates"),
+    ("GET", "/me"),
+    ("PUT", "/me/push-token"),
+    ("GET", "/offers"),
+    ("POST", "/offers/x/accept"),
+    ("POST", "/offers/x/decline"),
+    ("GET", "/participants"),
+    ("GET", "/participants/x"),
+    ("GET", "/shifts"),
+    ("GET", "/shifts/x"),
+    ("GET", "/shifts/x/history"),
+    ("POST", "/shifts/x/unavailable"),
+    ("GET", "/time-off"),
+    ("POST", "/time-off"),
+    ("GET", "/time-off/preview"),
+    ("DELETE", "/time-off/x"),
+    ("GET", "/timesheets"),
+    ("GET", "/timesheets/cancellations"),
+    ("POST", "/timesheets/x/correction-requests"),
+    ("GET", "/timesheets/x/entries"),
+    ("PUT", "/timesheets/x/kilometres"),
+}
 
 
 def list_routes(app):
@@ -45,3 +84,9 @@ def test_every_route_refuses_an_undeclared_role(app, coordinator_client, worker_
     }
 
     assert statuses == {403}
+
+
+def test_a_worker_may_call_only_the_listed_routes(app):
+    assert {
+        (method, path) for method, path, roles in list_routes(app) if Role.WORKER in roles
+    } == WORKER_ROUTES

@@ -1,8 +1,8 @@
 from rosella.settings import get_settings
 
 
-def test_clients_behind_the_proxy_have_separate_limits(app, anonymous_client):
-    app.wsgi_app.x_for = 1
+def test_clients_behind_the_proxy_have_separate_limits(app, anonymous_client, monkeypatch):
+    monkeypatch.setattr(app.wsgi_app, "x_for", 1)
     get_settings().sign_in_rate_limit = "1 per hour"
 
     statuses = [

@@ -34,6 +34,14 @@ def test_individually_changed_occurrence_is_kept(coordinator_client, shifts):
     assert [shift.notes for shift in shifts] == ["", "Library", "Pool", "Library"]
 
 
+def test_occurrence_that_its_worker_cannot_attend_is_kept(coordinator_client, worker_client, shifts):
+    worker_client.post(f"/shifts/{shifts[2].id}/unavailable", json={"reason": "illness"})
+
+    update_following(coordinator_client, shifts[1], workerId=create_user().id)
+
+    assert shifts[2].status == "needs_cover"
+
+
 def test_started_occurrence_is_kept(coordinator_client, worker_client, shifts):
     post_clock_event(worker_client, shifts[0], "in", "2027-03-08 09:00")
 

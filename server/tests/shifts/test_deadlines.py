@@ -2,6 +2,7 @@ import pytest
 
 from rosella.models.alert import Alert
 from rosella.models.user import Role
+from tests.cover.factories import create_offer
 from tests.factories import create_shift, create_user, parse_local_time
 from tests.helpers import list_alert_kinds, list_records, post_clock_event, run_periodic_task_at
 
@@ -18,12 +19,9 @@ def test_each_coordinator_gets_one_late_alert(worker):
     create_user(role=Role.COORDINATOR)
     create_shift(worker)
 
-    assert count_alerts_after_each_run("late_clock_in", ["08 09:09", "08 09:11", "08 09:11", "08 09:12"]) == [
-        0,
-        2,
-        2,
-        2,
-    ]
+    counts = count_alerts_after_each_run("late_clock_in", ["08 09:09", "08 09:11", "08 09:11", "08 09:12"])
+
+    assert counts == [0, 2, 2, 2]
 
 
 def test_late_minutes_count_from_an_assignment_after_the_start(worker):
@@ -74,6 +72,15 @@ def test_uncovered_shift_is_reported_24_hours_and_2_hours_before_and_at_the_star
     assert count_alerts_after_each_run("shift_uncovered", local_times) == [0, 1, 1, 2, 2, 3, 3]
 
 
+def test_shift_that_loses_a_late_worker_is_reported_as_uncovered(coordinator_client, worker):
+    create_shift(worker)
+    run_periodic_task_at("2027-03-08 09:15")
+
+    coordinator_client.post(f"/users/{worker.id}/deactivate")
+
+    assert count_alerts_after_each_run("shift_uncovered", ["08 09:16"]) == [1]
+
+
 def test_only_the_latest_uncovered_alert_is_written(coordinator):
     create_shift()
 
@@ -86,6 +93,15 @@ def test_uncovered_shift_keeps_its_status_after_its_end(coordinator):
     run_periodic_task_at("2027-03-08 14:00")
 
     assert shift.status == "unfilled"
+
+
+@pytest.mark.parametrize(("local_time", "expected_status"), [("12:59", "pending"), ("13:00", "expired")])
+def test_offer_expires_at_the_end_of_its_shift(worker, local_time, expected_status):
+    offer = create_offer(create_shift(), worker)
+
+    run_periodic_task_at(f"2027-03-08 {local_time}")
+
+    assert offer.status == expected_status
 
 
 def test_worker_is_reminded_once_30_minutes_after_the_end(worker, worker_client):
