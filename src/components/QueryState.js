@@ -7,17 +7,13 @@ import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { SkeletonCards } from './Skeleton';
 
-function hasLostAccess({ error }) {
-  return error?.kind === 'refusal' && [403, 404].includes(error.status);
-}
-
 function getRetryAction(query) {
   return { label: 'Retry', loading: query.isFetching, onPress: () => query.refetch() };
 }
 
-/** Reports whether `query` has data to show. Cached data is withheld once the API answers 403 or 404. */
+/** Reports whether `query` has data to show. The query cache erases it once the API answers 403 or 404. */
 export function hasQueryData(query) {
-  return query.data !== undefined && !hasLostAccess(query);
+  return query.data !== undefined;
 }
 
 /** Says why `query` has no data, with Retry. */
@@ -25,7 +21,7 @@ export function LoadError({ query, compact }) {
   const message = useErrorMessage(query.error);
   const isOnline = useIsOnline();
 
-  if (hasLostAccess(query)) {
+  if (query.error?.isAccessDenied) {
     return (
       <EmptyState
         compact={compact}
