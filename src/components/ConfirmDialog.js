@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '../constants/theme';
+import { MAX_PINNED_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
 import { Overlay } from './Overlay';
@@ -54,23 +54,28 @@ export function ConfirmDialog({
     >
       <FadeIn style={[styles.dialog, { backgroundColor: colors.surface }]}>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" aria-level={2} variant="screenTitle" maxFontSizeMultiplier={1.5}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="screenTitle"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {title}
           </Text>
           {message ? <Text tone="secondary">{message}</Text> : null}
           {children}
           <SaveNotice error={error} />
-          <Row wrap style={styles.actions}>
-            <Button variant="text" label={cancelLabel} onPress={onDismiss} />
-            <Button
-              label={confirmLabel}
-              tone={destructive ? 'danger' : 'primary'}
-              loading={isSaving}
-              disabled={confirmDisabled}
-              onPress={onConfirm}
-            />
-          </Row>
         </ScrollView>
+        <Row wrap style={styles.actions}>
+          <Button variant="text" label={cancelLabel} onPress={onDismiss} />
+          <Button
+            label={confirmLabel}
+            tone={destructive ? 'danger' : 'primary'}
+            loading={isSaving}
+            disabled={confirmDisabled}
+            onPress={onConfirm}
+          />
+        </Row>
       </FadeIn>
     </Overlay>
   );
@@ -93,6 +98,6 @@ export function DiscardDialog(dialogProps) {
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'center', padding: SPACING.xl },
   dialog: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 400, borderRadius: RADIUS.sheet },
-  content: { gap: SPACING.md, padding: SPACING.xl },
-  actions: { justifyContent: 'flex-end', marginTop: SPACING.sm },
+  content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.sm },
+  actions: { justifyContent: 'flex-end', padding: SPACING.xl, paddingTop: SPACING.md },
 });

@@ -28,10 +28,22 @@ const DEFAULT_ICONS = {
  * @param {string} [props.message]
  * @param {object} [props.action] Button props: `{ label, onPress }`.
  * @param {boolean} [props.announce] Gives it the alert role and has the screen reader speak it.
+ * @param {number} [props.maxFontSizeMultiplier]
  */
-export function Notice({ tone = 'info', icon, title, message, action, announce, style, children }) {
+export function Notice({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  action,
+  announce,
+  maxFontSizeMultiplier,
+  style,
+  children,
+}) {
   const { tones } = useTheme();
   const isLargeText = useIsLargeText();
+  const textProps = { tone, maxFontSizeMultiplier };
   useAnnouncement(announce && [title, message].filter(Boolean).join('. '));
 
   return (
@@ -41,11 +53,11 @@ export function Notice({ tone = 'info', icon, title, message, action, announce, 
           <Icon name={icon ?? DEFAULT_ICONS[tone]} size={22} tone={tone} />
           <View accessible role={announce ? 'alert' : undefined} style={styles.text}>
             {title ? (
-              <Text variant="bodyStrong" tone={tone}>
+              <Text variant="bodyStrong" {...textProps}>
                 {title}
               </Text>
             ) : null}
-            {message ? <Text tone={tone}>{message}</Text> : null}
+            {message ? <Text {...textProps}>{message}</Text> : null}
           </View>
         </Row>
         {action && <Button variant="text" tone={tone} style={styles.action} {...action} />}
@@ -59,7 +71,8 @@ const styles = StyleSheet.create({
   notice: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.card },
   content: { justifyContent: 'flex-end' },
   // The action moves to its own line when the text would be narrower than flexBasis.
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  // Yoga ignores the flexBasis of a row's only flexible child if it also has flexShrink.
+  summary: { flexGrow: 1, flexBasis: 190 },
   fullWidth: { width: '100%' },
   text: { flex: 1 },
   action: { marginVertical: -SPACING.xs },

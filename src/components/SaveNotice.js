@@ -1,3 +1,4 @@
+import { MAX_PINNED_FONT_SCALE } from '../constants/theme';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { Notice } from './Notice';
 
@@ -15,7 +16,14 @@ export function SaveNotice({
   const errorMessage = useErrorMessage(error);
 
   if (isOffline) {
-    return <Notice tone="warning" icon="cloud-off-outline" message={offlineMessage} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="cloud-off-outline"
+        message={offlineMessage}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      />
+    );
   }
   if (!error) {
     return null;
@@ -27,6 +35,7 @@ export function SaveNotice({
       tone="danger"
       title={errorTitle}
       message={errorMessage}
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       action={canRetry && { label: 'Retry', onPress: onRetry }}
     />
   );

@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACING } from '../constants/theme';
+import { MAX_PINNED_FONT_SCALE, SIZE, SPACING } from '../constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -20,7 +20,13 @@ export function ScreenHeader({ title, left = <BackButton />, right }) {
     <View style={styles.header}>
       <View style={styles.side}>{left}</View>
       {title ? (
-        <Text role="heading" variant="screenTitle" centered maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Text
+          role="heading"
+          variant="screenTitle"
+          centered
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}

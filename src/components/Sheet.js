@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACING } from '../constants/theme';
+import { MAX_PINNED_FONT_SCALE, RADIUS, SPACING } from '../constants/theme';
 import { FadeIn } from './FadeIn';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
@@ -40,11 +40,16 @@ export function Sheet({ visible, onDismiss, title, subtitle, footer, scrollable 
       <FadeIn distance={SPACING.xxxl} style={[styles.sheet, !scrollable && styles.fill, surfaceStyle]}>
         <Row style={styles.header}>
           <View style={styles.heading}>
-            <Text role="heading" aria-level={2} variant="screenTitle" maxFontSizeMultiplier={1.5}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="screenTitle"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text tone="secondary" maxFontSizeMultiplier={1.5}>
+              <Text tone="secondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                 {subtitle}
               </Text>
             ) : null}
@@ -56,7 +61,7 @@ export function Sheet({ visible, onDismiss, title, subtitle, footer, scrollable 
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={[styles.footer, { borderTopColor: colors.outlineVariant }]}>{footer}</View>}
       </FadeIn>
     </Overlay>
   );
@@ -69,4 +74,5 @@ const styles = StyleSheet.create({
   header: { alignItems: 'flex-start', padding: SPACING.sm, paddingLeft: SPACING.lg, paddingTop: SPACING.md },
   heading: { flex: 1, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderTopWidth: 1 },
 });

@@ -13,14 +13,23 @@ import { getForegroundColor, MAX_FONT_SCALE } from '../constants/theme';
  * @param {boolean} [props.tabular] Uses tabular figures, for times and totals.
  * @param {boolean} [props.centered]
  */
-export function Text({ variant = 'body', tone = 'default', color, tabular, centered, style, ...textProps }) {
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  color,
+  tabular,
+  centered,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+  ...textProps
+}) {
   const theme = useTheme();
   const colorStyle = { color: color ?? getForegroundColor(theme, tone) };
 
   return (
     <PaperText
       variant={variant}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[colorStyle, tabular && styles.tabular, centered && styles.centered, style]}
       {...textProps}
     />

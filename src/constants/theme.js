@@ -8,6 +8,8 @@ export const MOTION_DURATION_MS = 150;
 
 // iOS offers up to 357%, at which a form's header and footer would leave no room for its fields.
 export const MAX_FONT_SCALE = 2;
+// For text in a header or a footer, which takes its height from the scrolling content.
+export const MAX_PINNED_FONT_SCALE = 1.5;
 
 export const FONT_FAMILY = {
   regular: 'Figtree_400Regular',

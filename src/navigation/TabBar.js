@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   // Equal minimum widths space the tabs evenly, yet let the longest label fit on a 320 dp screen.
-  label: { minWidth: 60 },
+  label: { minWidth: 52 },
   badge: { position: 'absolute', top: -SPACING.xs, right: -SPACING.md },
 });
