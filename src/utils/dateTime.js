@@ -109,6 +109,20 @@ export function toInstant(localDate, localTime, timeZone) {
   return epochMs === undefined ? null : new Date(epochMs);
 }
 
+/**
+ * Like `toInstant` for a form field that started at `initialInstant`, which is returned if it was not edited.
+ * Converting it again would move the second occurrence of a repeated hour to the first.
+ *
+ * @returns {Instant | null} An edited value is an ISO 8601 string.
+ */
+export function resolveEditedInstant(localDate, localTime, initialInstant, timeZone) {
+  const isUnedited =
+    initialInstant &&
+    getLocalDate(initialInstant, timeZone) === localDate &&
+    getLocalTime(initialInstant, timeZone) === localTime;
+  return isUnedited ? initialInstant : (toInstant(localDate, localTime, timeZone)?.toISOString() ?? null);
+}
+
 /** Returns the elapsed minutes. Each instant is truncated to the minute first, to match the times shown. */
 export function getMinutesBetween(start, end) {
   const toEpochMinutes = (instant) => Math.floor(toEpochMs(instant) / millisecondsInMinute);

@@ -14,7 +14,7 @@ export function createFormResolver(schema, fieldMessages) {
 
   function normaliseValue([name, value]) {
     const trimmedValue = typeof value === 'string' ? value.trim() : value;
-    const isCleared = trimmedValue === '' && schema.shape[name].safeParse(null).success;
+    const isCleared = trimmedValue === '' && schema.shape[name]?.safeParse(null).success;
     return [name, isCleared ? null : trimmedValue];
   }
 

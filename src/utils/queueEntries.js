@@ -5,7 +5,7 @@ export function isUnsent(entry) {
 }
 
 /** Whether `entry` is a clock event that has changed its shift or is expected to. */
-export function isEffectiveClockEntry(entry) {
+function isEffectiveClockEntry(entry) {
   return entry.type === 'clockEvent' && entry.status !== 'rejected' && !entry.needsReview;
 }
 

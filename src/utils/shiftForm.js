@@ -1,29 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { z } from 'zod';
-
 import { zCreateShiftRequest } from '../services/api/generated/schemas';
 import { coordinatesTextSchema, formatCoordinates } from './coordinates';
 import { addLocalDays, getIsoWeekday } from './dateTimeCalendar';
+import { createFormResolver } from './formResolver';
 import { getRecurrence, getRecurrenceIssue } from './shiftRecurrence';
 import { getShiftTimeValues } from './shiftTimes';
 
-const REQUIRED_FIELD_MESSAGES = {
+const FIELD_MESSAGES = {
   participantId: 'Choose a participant.',
   address: 'Enter the address.',
 };
 
-function getFieldMessage({ code, maximum, path }) {
-  return code === 'too_big'
-    ? `Use ${maximum.toLocaleString('en-AU')} characters or fewer.`
-    : REQUIRED_FIELD_MESSAGES[path[0]];
-}
-
 const shiftFormSchema = zCreateShiftRequest
-  .pick({ participantId: true, workerId: true, notes: true })
-  .extend({
-    address: z.string().trim().pipe(zCreateShiftRequest.shape.address),
-    coordinates: coordinatesTextSchema,
-  })
+  .pick({ participantId: true, workerId: true, address: true, notes: true })
+  .extend({ coordinates: coordinatesTextSchema })
   .loose()
   .superRefine((values, context) => {
     const issue = getRecurrence(values) && getRecurrenceIssue(values);
@@ -33,7 +22,7 @@ const shiftFormSchema = zCreateShiftRequest
   });
 
 /** Validates everything but the times, which `resolveShiftTimes` checks as they are chosen. */
-export const shiftFormResolver = zodResolver(shiftFormSchema, { error: getFieldMessage });
+export const shiftFormResolver = createFormResolver(shiftFormSchema, FIELD_MESSAGES);
 
 /** An `intervalWeeks` of 0 means that the shift does not repeat. */
 export function buildNewShiftValues({ date, workerId = null, participant }) {

@@ -1,6 +1,6 @@
 import { minutesInDay } from 'date-fns/constants';
 
-import { getLocalDate, getLocalTime, getMinutesBetween, toInstant } from './dateTime';
+import { getLocalDate, getLocalTime, getMinutesBetween, resolveEditedInstant } from './dateTime';
 import { addLocalDays } from './dateTimeCalendar';
 import { formatDate, formatDuration } from './dateTimeFormat';
 
@@ -11,15 +11,6 @@ export function getShiftTimeValues(shift, timeZone) {
     startTime: getLocalTime(shift.start, timeZone),
     endTime: getLocalTime(shift.end, timeZone),
   };
-}
-
-// Daylight saving repeats an hour, so converting an unedited wall-clock value again could move the instant.
-function resolveInstant(localDate, localTime, savedInstant, timeZone) {
-  const isUnedited =
-    savedInstant &&
-    getLocalDate(savedInstant, timeZone) === localDate &&
-    getLocalTime(savedInstant, timeZone) === localTime;
-  return isUnedited ? savedInstant : toInstant(localDate, localTime, timeZone)?.toISOString();
 }
 
 function describeSkippedTime(localDate, localTime) {
@@ -41,13 +32,13 @@ export function resolveShiftTimes(values, timeZone, savedShift) {
   }
 
   const { date, startTime, endTime } = values;
-  const start = resolveInstant(date, startTime, savedShift?.start, timeZone);
+  const start = resolveEditedInstant(date, startTime, savedShift?.start, timeZone);
   if (!start) {
     return { errorMessage: describeSkippedTime(date, startTime) };
   }
 
   const endDate = endTime > startTime ? date : addLocalDays(date, 1);
-  const end = resolveInstant(endDate, endTime, savedShift?.end, timeZone);
+  const end = resolveEditedInstant(endDate, endTime, savedShift?.end, timeZone);
   if (!end) {
     return { errorMessage: describeSkippedTime(endDate, endTime) };
   }

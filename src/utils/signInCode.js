@@ -1,4 +1,6 @@
-export const CODE_LENGTH = 6;
+import { zVerifyRequest } from '../services/api/generated/schemas';
+
+export const CODE_LENGTH = zVerifyRequest.shape.code.maxLength;
 
 const WHOLE_CODE_PATTERN = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
 

@@ -18,7 +18,7 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en-AU')} ${count === 1 ? singular : plural}`;
 }
 
-function normalizeSearchText(text) {
+function normaliseSearchText(text) {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
@@ -27,8 +27,8 @@ function normalizeSearchText(text) {
 
 /** Reports whether `text` holds every word of `searchText`, ignoring case, accents and apostrophes. */
 export function matchesSearch(text, searchText) {
-  const normalizedText = normalizeSearchText(text);
-  return normalizeSearchText(searchText)
+  const normalisedText = normaliseSearchText(text);
+  return normaliseSearchText(searchText)
     .split(/\s+/)
-    .every((word) => normalizedText.includes(word));
+    .every((word) => normalisedText.includes(word));
 }

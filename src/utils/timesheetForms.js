@@ -2,14 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { z } from 'zod';
 
 import { zKilometresRequest, zReasonRequest } from '../services/api/generated/schemas';
-import { getLocalDate, getLocalTime, getMinutesBetween, toEpochMs, toInstant } from './dateTime';
+import { getLocalDate, getLocalTime, getMinutesBetween, resolveEditedInstant, toEpochMs } from './dateTime';
+import { createFormResolver } from './formResolver';
 
 export const REASON_CHARACTER_LIMIT = zReasonRequest.shape.reason.maxLength;
 
+const FIELD_MESSAGES = { reason: 'Enter a reason.' };
 const SKIPPED_TIME_MESSAGE = 'Daylight saving skips this time.';
 const ONE_DECIMAL_PATTERN = /^\d+([.,]\d?)?$/;
 
-const reasonFormSchema = z.looseObject({ reason: zReasonRequest.shape.reason.regex(/\S/) });
+const reasonFormSchema = z.looseObject({ reason: zReasonRequest.shape.reason });
 const kilometresFormSchema = z.object({
   kilometres: z
     .string()
@@ -20,15 +22,11 @@ const kilometresFormSchema = z.object({
     .pipe(zKilometresRequest.shape.kilometres),
 });
 
-function getReasonMessage({ code, maximum }) {
-  return code === 'too_big' ? `Use ${maximum} characters or fewer.` : 'Enter a reason.';
-}
-
 function getKilometresMessage({ code, maximum }) {
   return code === 'too_big' ? `Enter ${maximum} km or less.` : 'Enter a distance such as 12 or 12.5.';
 }
 
-export const reasonResolver = zodResolver(reasonFormSchema, { error: getReasonMessage });
+export const reasonResolver = createFormResolver(reasonFormSchema, FIELD_MESSAGES);
 export const kilometresResolver = zodResolver(kilometresFormSchema, { error: getKilometresMessage });
 
 /** Returns the instants that a correction starts from: clocked, or else awaiting review, or else rostered. */
@@ -51,12 +49,9 @@ export function buildCorrectionValues({ clockIn, clockOut, reason = '' }, timeZo
   };
 }
 
-// An unedited time keeps its instant, which may be the second occurrence of a repeated hour.
 function readInstant(localDate, localTime, initialInstant, timeZone) {
-  const isUnedited =
-    localDate === getLocalDate(initialInstant, timeZone) &&
-    localTime === getLocalTime(initialInstant, timeZone);
-  return isUnedited ? new Date(initialInstant) : toInstant(localDate, localTime, timeZone);
+  const instant = resolveEditedInstant(localDate, localTime, initialInstant, timeZone);
+  return instant && new Date(instant);
 }
 
 /** Converts the correction form's `values` to Dates. A time that daylight saving skips is null. */
@@ -84,5 +79,5 @@ export function createCorrectionResolver(initialTimes, timeZone) {
       context.addIssue({ code: 'custom', ...issue });
     }
   });
-  return zodResolver(schema, { error: getReasonMessage });
+  return createFormResolver(schema, FIELD_MESSAGES);
 }

@@ -1,6 +1,4 @@
 import { buildPage } from '../responses';
-import { offerRoutes } from './offerRoutes';
-import { timeOffRoutes } from './timeOffRoutes';
 
 function listShiftsByStatus(status, getRecords) {
   return getRecords('shifts')
@@ -90,6 +88,4 @@ export const coverRoutes = [
       );
     },
   },
-  ...offerRoutes,
-  ...timeOffRoutes,
 ];

@@ -1,6 +1,5 @@
 import { getNextDeadline } from '../../../src/utils/incidentDeadlines';
 import { buildPage } from '../responses';
-import { publicHolidayRoutes } from './publicHolidayRoutes';
 
 export const UNREVIEWED_INCIDENT_FIELDS = {
   status: 'submitted',
@@ -109,5 +108,4 @@ export const incidentRoutes = [
     // No pixels are stored: the app loads images through the `files` service, not through axios.
     handle: (context) => findIncident(context).photos.find(({ id }) => id === context.params.photoId),
   },
-  ...publicHolidayRoutes,
 ];

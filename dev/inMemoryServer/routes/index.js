@@ -5,9 +5,12 @@ import { clockEventRoutes } from './clockEventRoutes';
 import { coverRoutes } from './coverRoutes';
 import { importRoutes } from './importRoutes';
 import { incidentRoutes } from './incidentRoutes';
+import { offerRoutes } from './offerRoutes';
 import { peopleRoutes } from './peopleRoutes';
+import { publicHolidayRoutes } from './publicHolidayRoutes';
 import { shiftRoutes } from './shiftRoutes';
 import { shiftSeriesRoutes } from './shiftSeriesRoutes';
+import { timeOffRoutes } from './timeOffRoutes';
 import { timesheetRoutes } from './timesheetRoutes';
 
 /** Each route is `{ method, path, status?, isPublic?, handle }`. `handle` returns the response body. */
@@ -19,8 +22,11 @@ export const routes = [
   ...coverRoutes,
   ...importRoutes,
   ...incidentRoutes,
+  ...offerRoutes,
   ...peopleRoutes,
+  ...publicHolidayRoutes,
   ...shiftRoutes,
   ...shiftSeriesRoutes,
+  ...timeOffRoutes,
   ...timesheetRoutes,
 ];
