@@ -19,6 +19,7 @@ const DATE_PATTERNS = {
   long: 'EEEE d MMMM', // Tuesday 9 March
 };
 const DAY_NAME_BY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const NO_BREAK_SPACE = '\u00a0';
 const WEEKDAY_ONLY_MAX_AGE_DAYS = 6;
 
 /** @param {keyof typeof DATE_PATTERNS} [style] */
@@ -83,19 +84,25 @@ export function formatTimestamp(instant, now, timeZone) {
   return `${formatDate(localDate, style)} ${localTime}`;
 }
 
+/** Joins `value` and `unit` so that a line cannot wrap between them. */
+function formatQuantity(value, unit) {
+  return `${value}${NO_BREAK_SPACE}${unit}`;
+}
+
 /** Returns "4 h 30 min", "4 h" or "45 min" for a non-negative `totalMinutes`. */
 export function formatDuration(totalMinutes) {
   const hours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
   if (hours === 0) {
-    return `${minutes} min`;
+    return formatQuantity(minutes, 'min');
   }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  const hoursText = formatQuantity(hours, 'h');
+  return minutes === 0 ? hoursText : `${hoursText} ${formatQuantity(minutes, 'min')}`;
 }
 
 /** Returns a total to one decimal place: "26 h" or "37.5 h". */
 export function formatHours(totalMinutes) {
-  return `${Number((totalMinutes / minutesInHour).toFixed(1))} h`;
+  return formatQuantity(Number((totalMinutes / minutesInHour).toFixed(1)), 'h');
 }
 
 /** Returns a duration under 24 h, and calendar days in `timeZone` from then on. */

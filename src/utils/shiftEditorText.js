@@ -40,5 +40,5 @@ export function formatNoticeGiven(cancelledAt, start) {
   }
   const days = formatCount(Math.floor(noticeMinutes / minutesInDay), 'day');
   const hours = Math.floor((noticeMinutes % minutesInDay) / minutesInHour);
-  return hours === 0 ? days : `${days} ${hours} h`;
+  return hours === 0 ? days : `${days} ${formatDuration(hours * minutesInHour)}`;
 }

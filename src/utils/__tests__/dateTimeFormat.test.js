@@ -55,25 +55,25 @@ test.each([
 });
 
 test.each([
-  [0, '0 min'],
-  [45, '45 min'],
-  [240, '4 h'],
-  [270, '4 h 30 min'],
+  [0, '0\u00a0min'],
+  [45, '45\u00a0min'],
+  [240, '4\u00a0h'],
+  [270, '4\u00a0h 30\u00a0min'],
 ])('formatDuration of %i minutes returns "%s"', (totalMinutes, expectedText) => {
   expect(formatDuration(totalMinutes)).toBe(expectedText);
 });
 
 test.each([
-  [1560, '26 h'],
-  [2250, '37.5 h'],
+  [1560, '26\u00a0h'],
+  [2250, '37.5\u00a0h'],
 ])('formatHours of %i minutes returns "%s"', (totalMinutes, expectedText) => {
   expect(formatHours(totalMinutes)).toBe(expectedText);
 });
 
 test.each([
   ['2027-03-10T08:00:00+11:00', 'Now'],
-  ['2027-03-10T09:00:00+11:00', 'In 8 min'],
-  ['2027-03-10T14:36:00+11:00', 'In 5 h 44 min'],
+  ['2027-03-10T09:00:00+11:00', 'In 8\u00a0min'],
+  ['2027-03-10T14:36:00+11:00', 'In 5\u00a0h 44\u00a0min'],
   ['2027-03-11T14:00:00+11:00', 'In 1 day'],
   ['2027-03-12T07:00:00+11:00', 'In 2 days'],
 ])('formatTimeUntil %s returns "%s"', (instant, expectedText) => {
@@ -82,15 +82,15 @@ test.each([
 
 test.each([
   ['2027-03-10T08:52:00+11:00', 'just now'],
-  ['2027-03-10T08:40:00+11:00', '12 min ago'],
+  ['2027-03-10T08:40:00+11:00', '12\u00a0min ago'],
   ['2027-03-07T20:00:00+11:00', '3 days ago'],
 ])('formatTimeSince %s returns "%s"', (instant, expectedText) => {
   expect(formatTimeSince(instant, NOW, SYDNEY)).toBe(expectedText);
 });
 
 test.each([
-  ['2027-04-03T22:00:00+11:00', '2027-04-04T06:00:00+10:00', 'Clocks go back 1 h during this shift'],
-  ['2027-10-02T22:00:00+10:00', '2027-10-03T06:00:00+11:00', 'Clocks go forward 1 h during this shift'],
+  ['2027-04-03T22:00:00+11:00', '2027-04-04T06:00:00+10:00', 'Clocks go back 1\u00a0h during this shift'],
+  ['2027-10-02T22:00:00+10:00', '2027-10-03T06:00:00+11:00', 'Clocks go forward 1\u00a0h during this shift'],
   ['2027-03-08T22:00:00+11:00', '2027-03-09T06:00:00+11:00', null],
 ])('formatClockChange from %s to %s returns %p', (start, end, expectedText) => {
   expect(formatClockChange({ start, end }, SYDNEY)).toBe(expectedText);

@@ -32,7 +32,7 @@ test('equal start and end times make a 24 h shift', () => {
 
 test('refuses 09:00 to 09:00 across the end of daylight saving', () => {
   expect(resolveTimes('2027-04-03', '09:00', '09:00').errorMessage).toBe(
-    'A shift can last up to 24 h. This one is 25 h, because the clocks go back.',
+    'A shift can last up to 24 h. This one is 25\u00a0h, because the clocks go back.',
   );
 });
 

@@ -23,11 +23,11 @@ test.each([
 });
 
 test.each([
-  ['short_period', 90, 120, 'Under 2 h of work', 'A work period of 1 h 30 min'],
-  ['daily_hours', 660, 600, 'Over 10 h that day', '11 h in one day'],
-  ['weekly_hours', 2400, 2280, 'Goes over 38 h', '40 h in one week'],
-  ['daily_span', 780, 720, 'Day spans over 12 h', '13 h from first start to last finish'],
-  ['short_rest', 540, 600, 'Under 10 h of rest', '9 h between working days'],
+  ['short_period', 90, 120, 'Under 2\u00a0h of work', 'A work period of 1\u00a0h 30\u00a0min'],
+  ['daily_hours', 660, 600, 'Over 10\u00a0h that day', '11\u00a0h in one day'],
+  ['weekly_hours', 2400, 2280, 'Goes over 38\u00a0h', '40\u00a0h in one week'],
+  ['daily_span', 780, 720, 'Day spans over 12\u00a0h', '13\u00a0h from first start to last finish'],
+  ['short_rest', 540, 600, 'Under 10\u00a0h of rest', '9\u00a0h between working days'],
 ])('describes the warning %s', (code, minutes, limitMinutes, label, detail) => {
   expect(describeAwardWarning({ code, minutes, limitMinutes })).toEqual({ label, detail });
 });

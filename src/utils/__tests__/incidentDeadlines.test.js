@@ -5,11 +5,11 @@ import { formatCountdown, formatDeadlineInstruction, getNextDeadline } from '../
 const SENT_AT = toInstant('2027-03-08 09:00');
 
 test.each([
-  ['2027-03-08 07:40', null, '24 h left to notify'],
-  ['2027-03-09 07:39', null, '1 min left to notify'],
+  ['2027-03-08 07:40', null, '24\u00a0h left to notify'],
+  ['2027-03-09 07:39', null, '1\u00a0min left to notify'],
   ['2027-03-09 07:40', null, 'Notification overdue'],
   ['2027-03-09 07:40', SENT_AT, '6 days left for the 5-day form'],
-  ['2027-03-15 22:00', SENT_AT, '2 h left for the 5-day form'],
+  ['2027-03-15 22:00', SENT_AT, '2\u00a0h left for the 5-day form'],
   ['2027-03-19 09:00', SENT_AT, '5-day form 3 days overdue'],
 ])('at %s with notifiedAt=%s the countdown is "%s"', (now, notifiedAt, expectedText) => {
   const deadline = getNextDeadline(buildReportableIncident({ notifiedAt }));

@@ -51,7 +51,7 @@ test('a row’s total excludes cancelled shifts', () => {
     buildShift({ start: '2027-03-09 09:00', status: 'cancelled' }),
   ]);
 
-  expect(formatRowTotal(row)).toBe('4 h');
+  expect(formatRowTotal(row)).toBe('4\u00a0h');
 });
 
 test('the unfilled filter excludes a shift that has ended', () => {

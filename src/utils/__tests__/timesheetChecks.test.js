@@ -7,8 +7,8 @@ function buildEntryWithEvent(eventFields) {
 }
 
 test.each([
-  ['13:30', '30 min longer than rostered.'],
-  ['11:55', '1 h 5 min shorter than rostered.'],
+  ['13:30', '30\u00a0min longer than rostered.'],
+  ['11:55', '1\u00a0h 5\u00a0min shorter than rostered.'],
 ])('explains the variance of a clock-out at %s', (clockOut, expectedText) => {
   const [check] = listEntryChecks(buildTimesheetEntry({ clockOut, flags: ['variance'] }));
 
@@ -23,11 +23,11 @@ test.each([
   ],
   [
     { flags: ['offline time'], sentAt: '09:47' },
-    'The clock-in was saved on the phone and sent 47 min later.',
+    'The clock-in was saved on the phone and sent 47\u00a0min later.',
   ],
   [
     { flags: ['offline time'], sentAt: '08:50', source: 'online' },
-    'The phone’s clock was 10 min fast at clock-in.',
+    'The phone’s clock was 10\u00a0min fast at clock-in.',
   ],
   [{ flags: ['no location'], lat: null }, 'The phone gave no location at clock-in.'],
 ])('explains a clock event with %j', (eventFields, expectedText) => {
