@@ -96,6 +96,8 @@ export async function renderApp({
         services.network.setOnline(!isOffline);
       }),
 
+    sendToBackground: () => flushUpdates(() => emitAppState('background')),
+
     /** Sends the app to the background and brings it back at `localDateTime`. */
     setTime: (localDateTime) =>
       flushUpdates(() => {

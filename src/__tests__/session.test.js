@@ -123,6 +123,16 @@ describe('Session', () => {
   });
 });
 
+test('a clock-in that is waiting for its position is sent when the phone is locked', async () => {
+  const app = await renderWorkerApp({ now: '2027-03-08 08:55', shifts: [buildShift()] });
+  app.services.location.setPosition(new Promise(() => {}));
+  await pressButton('Clock in');
+
+  await app.sendToBackground();
+
+  expect(app.server.getRecords('clockEvents')).toMatchObject([{ kind: 'in', lat: null }]);
+});
+
 describe('Sign out', () => {
   test('ends the session on the server once', async () => {
     const app = await renderWorkerApp();

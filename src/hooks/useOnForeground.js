@@ -1,16 +1,23 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Calls `callback` each time the app returns to the foreground. */
-export function useOnForeground(callback) {
-  const handleForeground = useEffectEvent(callback);
+function useOnAppState(expectedAppState, callback) {
+  const handleAppState = useEffectEvent(callback);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        handleForeground();
+      if (appState === expectedAppState) {
+        handleAppState();
       }
     });
     return () => subscription.remove();
-  }, []);
+  }, [expectedAppState]);
+}
+
+export function useOnForeground(callback) {
+  useOnAppState('active', callback);
+}
+
+export function useOnBackground(callback) {
+  useOnAppState('background', callback);
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useStores } from '../contexts/StoresContext';
 import { invalidateChange } from '../services/cache/invalidation';
 import { writeNewNoteToCache } from './useCaseNotes';
-import { useOnForeground } from './useOnForeground';
+import { useOnBackground, useOnForeground } from './useOnForeground';
 import { useOnReconnect } from './useOnReconnect';
 import { writeShiftToCache } from './useShifts';
 
@@ -12,7 +12,7 @@ import { writeShiftToCache } from './useShifts';
 export function useQueueSending() {
   const { queueStore } = useStores();
   const queryClient = useQueryClient();
-  const { startSending, stopSending, flushEntries } = queueStore.getState();
+  const { startSending, stopSending, flushEntries, cancelPositionWaits } = queueStore.getState();
 
   useEffect(() => {
     startSending({
@@ -32,4 +32,6 @@ export function useQueueSending() {
 
   useOnReconnect(flushEntries);
   useOnForeground(flushEntries);
+  // A worker often locks the phone right after Clock out, and a suspended app sends nothing until it is opened.
+  useOnBackground(cancelPositionWaits);
 }

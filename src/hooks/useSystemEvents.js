@@ -23,7 +23,11 @@ export function useSystemEvents() {
       // iOS reports 'inactive' behind a permission prompt, which is no reason to refetch.
       focusManager.setFocused(appState !== 'background');
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Android can unmount the app in the background, and focusManager outlives it.
+      focusManager.setFocused(undefined);
+    };
   }, []);
 
   useOnForeground(() => network.refresh());

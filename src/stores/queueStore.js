@@ -26,6 +26,7 @@ export function createQueueStore({ services, userId }) {
   return createStore((set, get) => {
     // Holds a promise for each clock event that was enqueued since the app started and not yet attempted.
     const positionUpdates = new Map();
+    const positionResolvers = [];
     let lastOperation = Promise.resolve();
     let sendListeners;
 
@@ -94,7 +95,10 @@ export function createQueueStore({ services, userId }) {
     }
 
     async function addPosition(payload) {
-      const position = await location.getCurrentPosition();
+      const position = await new Promise((resolve) => {
+        positionResolvers.push(resolve);
+        location.getCurrentPosition().then(resolve);
+      });
       // The server refuses the whole event, on Retry too, for a value such as iOS's accuracy of -1.
       if (position && zClockEventRequest.partial().safeParse(position).success) {
         await updateEntry(payload.id, { payload: { ...payload, ...position } });
@@ -195,6 +199,11 @@ export function createQueueStore({ services, userId }) {
         get().loadEntries();
       },
       stopSending: processor.stop,
+
+      /** Lets each clock event that is waiting for its position be sent without one. */
+      cancelPositionWaits() {
+        positionResolvers.splice(0).forEach((resolve) => resolve(null));
+      },
 
       /** Sends now. It also repeats a failed load, because stored entries cannot be sent without one. */
       flushEntries() {
