@@ -1,10 +1,10 @@
 from datetime import datetime
 
 from pydantic import BaseModel
-from sqlalchemy import insert
 
-from rosella.audit import assign_values, record_audit_event
-from rosella.database import db, restart_transaction
+from rosella.audit import assign_values, record_audit_events
+from rosella.cover.pending_offers import recheck_offers
+from rosella.database import db, insert_rows, restart_transaction
 from rosella.imports.columns import PARTICIPANT_COLUMNS, WORKER_COLUMNS, Column
 from rosella.imports.errors import InvalidRowsError
 from rosella.imports.matching import PersonT, RowMatch, match_participants, match_workers
@@ -44,10 +44,23 @@ def insert_new_records(
     values_model: type[BaseModel],
     **shared_values: str,
 ) -> None:
-    # SQLAlchemy batches only consecutive rows with the same keys, so every row gets every field.
+    # `insert_rows` needs the same keys in every row.
     defaults = {name: field.default for name, field in values_model.model_fields.items()}
-    if rows := [defaults | match.row.values | shared_values for match in matches if match.record is None]:
-        db.session.execute(insert(model).execution_options(render_nulls=True), rows)
+    insert_rows(
+        model, [defaults | match.row.values | shared_values for match in matches if match.record is None]
+    )
+
+
+def update_workers(matches: list[RowMatch[User]], *, coordinator: User, now: datetime) -> None:
+    worker_changes = [
+        (match.record.id, assign_values(match.record, match.changed_values))
+        for match in matches
+        if match.record and match.changed_values
+    ]
+    record_audit_events(User, "edit", worker_changes, actor=coordinator, now=now)
+    recheck_offers(
+        [worker_id for worker_id, changes in worker_changes if "screening_expiry_date" in changes], now
+    )
 
 
 def import_workers(content: bytes, *, dry_run: bool, coordinator: User, now: datetime) -> ImportResponse:
@@ -60,9 +73,7 @@ def import_workers(content: bytes, *, dry_run: bool, coordinator: User, now: dat
 
     validate_rows(preview)
     insert_new_records(User, matches, WorkerValues, org_id=coordinator.org_id, role=Role.WORKER)
-    for match in matches:
-        if match.record and (changes := assign_values(match.record, match.changed_values)):
-            record_audit_event(match.record, "edit", changes, actor=coordinator, now=now)
+    update_workers(matches, coordinator=coordinator, now=now)
     # Apps refetch by type, so one event covers every row.
     publish_change("user", coordinator.org_id, org_id=coordinator.org_id)
     return preview

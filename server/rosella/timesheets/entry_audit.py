@@ -4,13 +4,8 @@ from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum, auto
 
-from pydantic_core import to_jsonable_python
-from sqlalchemy import insert
-
-from rosella.audit import Changes
-from rosella.database import db
+from rosella.audit import Changes, record_audit_events
 from rosella.live_updates import publish_change
-from rosella.models.audit_event import AuditEvent
 from rosella.models.shift import Shift
 from rosella.models.user import User
 
@@ -35,22 +30,12 @@ def record_entry_action(
     actor: User,
     now: datetime,
 ) -> None:
-    """Audit and publish `action` for each (shift id, worker id). The keys of `changes` are camelCase."""
+    """Audit and publish `action` for each (shift id, worker id)."""
     if not row_keys:
         return
-    json_changes = to_jsonable_python(changes)
-    audit_events = [
-        {
-            "org_id": actor.org_id,
-            "actor_id": actor.id,
-            "created_at": now,
-            "record_type": Shift.__tablename__,
-            "record_id": shift_id,
-            "action": action,
-            "changes": {"workerId": {"to": worker_id}, **json_changes},
-        }
-        for shift_id, worker_id in row_keys
+    shift_changes = [
+        (shift_id, {"worker_id": {"to": worker_id}, **changes}) for shift_id, worker_id in row_keys
     ]
-    db.session.connection().execute(insert(AuditEvent), audit_events)
+    record_audit_events(Shift, action, shift_changes, actor=actor, now=now)
     shift_ids, worker_ids = zip(*row_keys, strict=True)
     publish_change("timesheet", shift_ids[0], org_id=actor.org_id, worker_ids=worker_ids)

@@ -1,7 +1,8 @@
 from rosella.models.audit_event import AuditEvent
 from rosella.models.user import Role, User
-from tests.factories import create_other_coordinator, create_user
-from tests.helpers import get_error, list_records, record_queries
+from tests.cover.factories import create_offer
+from tests.factories import create_other_coordinator, create_shift, create_user
+from tests.helpers import get_error, list_alert_kinds, list_records, record_queries
 from tests.imports.helpers import upload_file
 
 WORKERS_FILE = "Name,Email,Phone\nNoah Patel,noah.patel@example.org,0491570157\nTom Walsh,tom@example.org,\n"
@@ -95,6 +96,17 @@ def test_update_leaves_an_audit_event(coordinator_client):
 
     (event,) = list_records(AuditEvent, AuditEvent.record_id == worker.id)
     assert event.changes == {"phone": {"from": None, "to": "0491570157"}}
+
+
+def test_screening_expiry_of_the_last_offered_worker_alerts_coordinators(
+    coordinator_client, coordinator, worker
+):
+    create_offer(create_shift(), worker)
+    content = f"Name,Email,Screening expiry\nMia Rossi,{worker.email},2027-03-07"
+
+    upload_file(coordinator_client, "/imports/workers", content)
+
+    assert list_alert_kinds(coordinator) == ["cover_declined"]
 
 
 def test_coordinator_in_the_file_keeps_their_role_and_access(coordinator_client, coordinator):
