@@ -70,6 +70,8 @@ export const test = baseTest.extend({
       const context = await browser.newContext({ storageState, ...contextOptions });
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
       await context.clock.install({ time: new Date(clock.instant) });
+      // NetInfo prefers this API to the offline event, but the headless shell never fires its change event.
+      await context.addInitScript(() => delete Navigator.prototype.connection);
       await prepareContext?.(context);
       const page = await context.newPage();
       await page.goto(`${previewUrl}/?devMenu=off&api=${server.url}`);

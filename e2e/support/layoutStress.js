@@ -39,13 +39,13 @@ export function enlargeText(page) {
     }
 
     function scaleNewElements() {
-      for (const element of document.querySelectorAll('[dir=auto], input, textarea')) {
-        if (!scaledElements.has(element)) {
-          scaledElements.add(element);
-          const { fontSize, lineHeight } = getComputedStyle(element);
-          element.style.fontSize = `${parseFloat(fontSize) * getScale(element)}px`;
-          element.style.lineHeight = `${parseFloat(lineHeight) * getScale(element)}px`;
-        }
+      const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')];
+      // Children come first, so that one that inherits its size is not scaled twice.
+      for (const element of elements.reverse().filter((candidate) => !scaledElements.has(candidate))) {
+        scaledElements.add(element);
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        element.style.fontSize = `${parseFloat(fontSize) * getScale(element)}px`;
+        element.style.lineHeight = `${parseFloat(lineHeight) * getScale(element)}px`;
       }
     }
 
