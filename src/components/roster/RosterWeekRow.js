@@ -2,22 +2,30 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { Card } from '..';
+import { Avatar, Card, Row, Text } from '..';
+import { SPACING } from '../../constants/theme';
 import { useRosterLayout } from '../../hooks/useRosterLayout';
 import { useTimeZone } from '../../hooks/useTimeZone';
+import { formatRowTotal } from '../../utils/rosterRows';
 import { describeRosterCell } from '../../utils/rosterText';
 import { RosterCell } from './RosterCell';
-import { RosterRowHeader } from './RosterRowHeader';
 
 /** One person's strip of seven cells. */
 export const RosterWeekRow = memo(function RosterWeekRow({ row, days, view, now, onPressCell }) {
   const theme = useTheme();
   const timeZone = useTimeZone();
   const { stripStyle } = useRosterLayout();
+  const avatarProps = row.personId === null ? { icon: 'help', tone: 'warning' } : { name: row.name };
 
   return (
     <Card padded={false} style={styles.card}>
-      <RosterRowHeader row={row} />
+      <Row style={styles.header}>
+        <Avatar size={28} {...avatarProps} />
+        <Text role="heading" aria-level={2} variant="cardTitle" style={styles.name}>
+          {row.name}
+        </Text>
+        <Text tone="secondary">{formatRowTotal(row)}</Text>
+      </Row>
       <View style={stripStyle}>
         {row.shiftsByDay.map((shifts, dayIndex) => (
           <RosterCell
@@ -45,4 +53,6 @@ export const RosterWeekRow = memo(function RosterWeekRow({ row, days, view, now,
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 5 },
+  header: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  name: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { Fab, QueryList, Screen, SegmentedControl } from '../../components';
+import { Fab, QueryList, Screen, SegmentedControl, SkeletonCards } from '../../components';
 import { RosterDayHeader } from '../../components/roster/RosterDayHeader';
 import { RosterDayRow } from '../../components/roster/RosterDayRow';
 import { RosterDaySheet } from '../../components/roster/RosterDaySheet';
@@ -134,7 +134,7 @@ export function RosterScreen({ navigation, route }) {
         renderItem={renderRow}
         drawDistance={DRAW_DISTANCE}
         header={isDayList && controls}
-        skeleton={<RosterSkeleton />}
+        skeleton={isDayList ? <SkeletonCards lineCount={3} /> : <RosterSkeleton />}
         empty={
           <RosterEmptyState
             searchText={weekShifts.length > 0 ? searchText : ''}
@@ -144,7 +144,7 @@ export function RosterScreen({ navigation, route }) {
           />
         }
         onRefresh={refetchWeek}
-        contentContainerStyle={{ paddingHorizontal: screenMargin }}
+        contentContainerStyle={isDayList ? undefined : { paddingHorizontal: screenMargin }}
       />
       {openRow && (
         <RosterDaySheet
