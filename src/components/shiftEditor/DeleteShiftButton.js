@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ConfirmDialog, IconButton, SaveNotice, useSnackbar } from '..';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDeleteShift } from '../../hooks/useShiftMutations';
+import { getFirstName } from '../../utils/names';
 
 export function DeleteShiftButton({ shift, onDeleted }) {
   const showSnackbar = useSnackbar();
@@ -32,7 +33,7 @@ export function DeleteShiftButton({ shift, onDeleted }) {
         destructive
         visible={isConfirming}
         title="Delete this shift?"
-        message={`It’s removed from the roster, and ${shift.workerName} is told. To keep a record of it, cancel it instead.`}
+        message={`${getFirstName(shift.workerName)} will get an alert. To keep a record on the roster, cancel the shift instead.`}
         confirmLabel="Delete"
         cancelLabel="Keep shift"
         confirmDisabled={!isOnline}

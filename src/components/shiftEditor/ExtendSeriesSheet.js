@@ -36,7 +36,7 @@ export function ExtendSeriesSheet({ series, minimumDate, maximumDate, suggestedD
         control={form.control}
         name="untilDate"
         label="Until"
-        hint="Any that the worker can’t take are added unfilled."
+        hint="Shifts the worker can’t take are left unfilled."
         minimumDate={minimumDate}
         maximumDate={maximumDate}
       />

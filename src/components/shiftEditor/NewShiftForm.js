@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormScreen, useSnackbar } from '..';
-import { SAVE_BLOCKED_HINT } from '../../constants/labels/shiftEditor';
+import { getSaveBlockedHint } from '../../constants/labels/shiftEditor';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShiftFormState } from '../../hooks/useShiftFormState';
 import { useCreateShift } from '../../hooks/useShiftMutations';
@@ -45,7 +45,7 @@ export function NewShiftForm({ initialValues, users, participants, onSaved }) {
       form={form}
       submitLabel="Save shift"
       submitDisabled={isSaveBlocked}
-      disabledReason={SAVE_BLOCKED_HINT}
+      disabledReason={getSaveBlockedHint(eligibility)}
       onSubmit={saveShift}
       isSaving={creation.isPending}
       error={creation.error}

@@ -48,7 +48,7 @@ function ClockTimesCard({ shift, timeZone }) {
       <DetailRow label="Clock-in" value={formatClockTime(shift.clockedInAt)} />
       <DetailRow label="Clock-out" value={formatClockTime(shift.clockedOutAt)} />
       <Text variant="caption" tone="secondary">
-        This shift can no longer be edited. Correct its hours on the timesheet.
+        Correct these times on the timesheet.
       </Text>
     </Card>
   );

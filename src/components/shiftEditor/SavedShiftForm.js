@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { FormScreen, Notice, useSnackbar } from '..';
-import { SAVE_BLOCKED_HINT } from '../../constants/labels/shiftEditor';
+import { getSaveBlockedHint } from '../../constants/labels/shiftEditor';
 import { useSavedShiftForm } from '../../hooks/useSavedShiftForm';
 import { useShiftFormState } from '../../hooks/useShiftFormState';
 import { useUpdateShift } from '../../hooks/useShiftMutations';
@@ -88,7 +88,9 @@ export function SavedShiftForm({ shiftQuery, users, participants, onDuplicate, o
       form={form}
       submitLabel="Save shift"
       submitDisabled={isSaveBlocked || isChangedElsewhere}
-      disabledReason={isChangedElsewhere ? 'Not saved. See the message above.' : SAVE_BLOCKED_HINT}
+      disabledReason={
+        isChangedElsewhere ? 'Not saved. See the message above.' : getSaveBlockedHint(eligibility)
+      }
       onSubmit={submitValues}
       isSaving={update.isPending}
       error={isChangedElsewhere ? null : update.error}

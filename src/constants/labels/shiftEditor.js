@@ -22,4 +22,7 @@ export const SERIES_SCOPE_LABELS = { single: 'This shift', following: 'This and 
 
 export const KEPT_SHIFTS_HINT = 'Shifts that have started, or were changed on their own, stay as they are.';
 
-export const SAVE_BLOCKED_HINT = 'Fix the problem above to save.';
+/** Shown beside a disabled Save, since the notice with the details can be scrolled out of view. */
+export function getSaveBlockedHint(eligibility) {
+  return eligibility.isBlocked ? 'That worker can’t take this shift.' : 'Change the times to save.';
+}
