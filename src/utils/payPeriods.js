@@ -2,18 +2,15 @@ import { daysInWeek } from 'date-fns/constants';
 
 import { addLocalDays, getWeekRange } from './dateTimeCalendar';
 
-/**
- * Returns DateRangeSheet presets by name. Providers' pay fortnights end on alternate Sundays, so the two
- * fortnights end one week apart: this one on the coming Sunday, and the last one on the previous Sunday.
- */
+/** Returns DateRangeSheet presets by name. The fortnights are adjacent, so no shift is in both. */
 export function getPayPeriods(today) {
-  const [thisWeek, lastWeek, weekBeforeLast] = [0, 1, 2].map((weekCount) =>
-    getWeekRange(addLocalDays(today, -weekCount * daysInWeek)),
+  const [weekBeforeLast, lastWeek, thisWeek, nextWeek] = [-2, -1, 0, 1].map((weekOffset) =>
+    getWeekRange(addLocalDays(today, weekOffset * daysInWeek)),
   );
   return {
     thisWeek: { label: 'This week', ...thisWeek },
     lastWeek: { label: 'Last week', ...lastWeek },
-    thisFortnight: { label: 'This fortnight', from: lastWeek.from, to: thisWeek.to },
+    thisFortnight: { label: 'This fortnight', from: thisWeek.from, to: nextWeek.to },
     lastFortnight: { label: 'Last fortnight', from: weekBeforeLast.from, to: lastWeek.to },
   };
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatTotalHours } from '../../utils/timesheetFormat';
-import { Button, Columns, NumberTile, Row, Text } from '..';
+import { Button, Columns, NumberTile, Row } from '..';
 import { ExportSheet } from './ExportSheet';
 
 function getApproveLabel({ unflaggedCount, approvedCount, rowCount }) {
@@ -17,6 +17,7 @@ function getApproveLabel({ unflaggedCount, approvedCount, rowCount }) {
 export function TimesheetsSummary({ filter, worker, totals, isApproving, onApprove }) {
   const [isExportOpen, setIsExportOpen] = useState(false);
   const isOnline = useIsOnline();
+  const isReadyToExport = totals.unflaggedCount === 0 && totals.approvedCount > 0;
 
   return (
     <>
@@ -39,7 +40,7 @@ export function TimesheetsSummary({ filter, worker, totals, isApproving, onAppro
           style={styles.approveButton}
         />
         <Button
-          variant="outlined"
+          variant={isReadyToExport ? 'filled' : 'outlined'}
           icon="export-variant"
           label="Export"
           disabled={!isOnline}
@@ -47,11 +48,6 @@ export function TimesheetsSummary({ filter, worker, totals, isApproving, onAppro
           style={styles.exportButton}
         />
       </Row>
-      {!isOnline && (
-        <Text variant="caption" tone="secondary" centered>
-          Reconnect to approve or export.
-        </Text>
-      )}
       {isExportOpen && (
         <ExportSheet
           filter={filter}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { EmptyState, QueryList, Screen, SectionTitle, useSnackbar } from '../../components';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { CancellationsLink } from '../../components/timesheets/CancellationsLink';
 import { PeriodBanner } from '../../components/timesheets/PeriodBanner';
 import { PeriodSheet } from '../../components/timesheets/PeriodSheet';
@@ -11,20 +12,15 @@ import { WorkerFilter } from '../../components/timesheets/WorkerFilter';
 import { useApprovalActions } from '../../hooks/useApprovalActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePayPeriods } from '../../hooks/usePayPeriods';
+import { useTimesheetRange } from '../../hooks/useTimesheetRange';
 import { useTimesheets } from '../../hooks/useTimesheets';
 import { CoordinatorHeader } from '../../navigation/CoordinatorHeader';
 import { buildTimesheetRows, getEntryKey } from '../../utils/timesheetRows';
 
 /** Starts at the last fortnight, which is the one to pay, or at this fortnight for a new organisation. */
-function useRange() {
-  const { lastFortnight, thisFortnight } = usePayPeriods();
-  const [chosenRange, setRange] = useState(null);
-  const { totals } = useTimesheets(lastFortnight, { enabled: !chosenRange });
-  return [chosenRange ?? (totals?.rowCount === 0 ? thisFortnight : lastFortnight), setRange];
-}
-
 export function TimesheetsScreen() {
-  const [range, setRange] = useRange();
+  const { lastFortnight, thisFortnight } = usePayPeriods();
+  const [range, setRange] = useTimesheetRange({ defaultRange: lastFortnight, fallbackRange: thisFortnight });
   const [worker, setWorker] = useState(null);
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const filter = { from: range.from, to: range.to, workerId: worker?.id };
@@ -54,6 +50,7 @@ export function TimesheetsScreen() {
   return (
     <Screen scrollable={false} header={<CoordinatorHeader title="Timesheets" />}>
       <QueryList
+        hasOfflineBanner
         query={query}
         items={buildTimesheetRows(entries, totals)}
         getItemType={(row) => row.type}
@@ -61,6 +58,7 @@ export function TimesheetsScreen() {
         skeleton={<TimesheetsSkeleton />}
         header={
           <>
+            <OfflineBanner message="Reconnect to approve or export." updatedAt={query.dataUpdatedAt} />
             <PeriodBanner range={range} onPress={() => setIsChoosingRange(true)}>
               <WorkerFilter worker={worker} onChange={setWorker} />
             </PeriodBanner>

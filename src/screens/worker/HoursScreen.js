@@ -8,14 +8,17 @@ import { PeriodBanner } from '../../components/timesheets/PeriodBanner';
 import { PeriodSheet } from '../../components/timesheets/PeriodSheet';
 import { TimesheetsSkeleton } from '../../components/timesheets/TimesheetsSkeleton';
 import { usePayPeriods } from '../../hooks/usePayPeriods';
+import { useTimesheetRange } from '../../hooks/useTimesheetRange';
 import { useTimesheets } from '../../hooks/useTimesheets';
 import { getEntryKey } from '../../utils/timesheetRows';
 
 export function HoursScreen() {
   const periods = usePayPeriods();
-  const [chosenRange, setChosenRange] = useState(null);
+  const [range, setRange] = useTimesheetRange({
+    defaultRange: periods.thisFortnight,
+    fallbackRange: periods.lastFortnight,
+  });
   const [isChoosingRange, setIsChoosingRange] = useState(false);
-  const range = chosenRange ?? periods.thisFortnight;
   const period = Object.values(periods).find(({ from, to }) => from === range.from && to === range.to);
   const { query, entries, totals } = useTimesheets(range);
 
@@ -56,7 +59,7 @@ export function HoursScreen() {
       <PeriodSheet
         visible={isChoosingRange}
         range={range}
-        onChange={setChosenRange}
+        onChange={setRange}
         onDismiss={() => setIsChoosingRange(false)}
       />
     </Screen>

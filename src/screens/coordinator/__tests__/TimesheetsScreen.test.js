@@ -140,7 +140,7 @@ describe('approval', () => {
     await app.setOffline(true);
 
     expect(screen.getByRole('button', { name: 'Approve 1 unflagged' })).toBeDisabled();
-    expect(screen.getByText('Reconnect to approve or export.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Reconnect to approve or export/)).toBeOnTheScreen();
   });
 });
 
