@@ -91,4 +91,9 @@ defineScreenshots([
     open: ({ page }) => openTab(page, 'Timesheets'),
   },
   { ...describeWorkerState('hours-empty'), user: 'worker', isEmpty: true },
+  { ...describeWorkerState('hours-offline'), isOffline: true },
+  describeWorkerState('hours-request', 'Not approved yet', 'Ask for a correction'),
+  { ...describeCoordinatorState('entry-failed', 'Variance'), failing: '/timesheets/' },
+  { ...describeCoordinatorState('export-failed', 'Export', 'Payroll'), failing: '/timesheets/' },
+  { ...describeCoordinatorState('approved', 'Variance', /^Approve$/), ...LONG_NAME_OPTIONS },
 ]);

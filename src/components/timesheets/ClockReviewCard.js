@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -16,13 +17,21 @@ function describeEvent(event, entry, timeZone) {
 }
 
 function ReviewForm({ entry, events }) {
+  const navigation = useNavigation();
   const timeZone = useTimeZone();
   const showSnackbar = useSnackbar();
-  const acceptMutation = useAcceptClockEvents(() => showSnackbar('Clock time accepted'));
-  const dismissMutation = useDismissClockEvents(() => showSnackbar('Clock time dismissed'));
   const [isUncheckedById, setIsUncheckedById] = useState({});
   const clockEventIds = events.map((event) => event.id).filter((id) => !isUncheckedById[id]);
   const { shiftId, workerId, version } = entry;
+  const acceptMutation = useAcceptClockEvents(() => showSnackbar('Clock time accepted'));
+  const dismissMutation = useDismissClockEvents(() => {
+    showSnackbar('Clock time dismissed');
+    // An entry that held only these events can now answer 404.
+    const isEntryEmpty = !entry.clockedInAt && clockEventIds.length === events.length;
+    if (isEntryEmpty && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
 
   return (
     <>

@@ -41,7 +41,6 @@ function CorrectionFields({ form, initialTimes, reasonHint }) {
       <ReasonField control={control} hint={reasonHint} />
       {!hasOwnReason && (
         <ChoiceChips
-          scrollable
           label="Common reasons"
           options={REASON_OPTIONS}
           value={values.reason}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { reasonResolver } from '../../utils/timesheetForms';
 import { Button, Columns, FormSheet, SaveNotice } from '..';
@@ -33,12 +35,13 @@ export function DecisionButtons({
   function closeSheet() {
     setIsRejecting(false);
     form.reset();
+    rejectMutation.reset();
   }
 
   return (
     <>
       <SaveNotice error={acceptMutation.error} errorTitle="Not accepted" onRetry={sendAcceptance} />
-      <Columns gap="sm">
+      <Columns gap="sm" style={styles.buttons}>
         <Button
           variant="outlined"
           label={rejectLabel}
@@ -63,8 +66,12 @@ export function DecisionButtons({
         onSubmit={({ reason }) => rejectMutation.mutate({ ...variables, reason }, { onSuccess: closeSheet })}
         onDismiss={closeSheet}
       >
-        <ReasonField control={form.control} hint="The worker will see this." />
+        <ReasonField autoFocus control={form.control} hint="The worker will see this." />
       </FormSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { marginTop: SPACING.xs },
+});

@@ -8,9 +8,23 @@ import { canApproveEntry } from '../../utils/timesheetRows';
 import { Button, Columns, SaveNotice, useSnackbar } from '..';
 import { CorrectionSheet } from './CorrectionSheet';
 
+function isAwaitingDecision({ needsReview, correctionRequested }) {
+  return needsReview || correctionRequested;
+}
+
 /** A correction is the main action when nothing else can give the entry its hours. */
-function getCorrectionVariant({ clockedMinutes, needsReview, correctionRequested }) {
-  return clockedMinutes === null && !needsReview && !correctionRequested ? 'filled' : 'outlined';
+function getCorrectionVariant(entry) {
+  return entry.clockedMinutes === null && !isAwaitingDecision(entry) ? 'filled' : 'outlined';
+}
+
+/** Approval ignores times that await a decision, so it must not look like their Accept button. */
+function getApprovalDisplay(entry) {
+  if (entry.approved) {
+    return { variant: 'outlined', label: 'Unapprove' };
+  }
+  return isAwaitingDecision(entry)
+    ? { variant: 'outlined', label: 'Approve as is' }
+    : { icon: 'check', label: 'Approve' };
 }
 
 function CorrectTimesSheet({ entry, onDismiss }) {
@@ -62,10 +76,6 @@ export function CoordinatorEntryActions({ entry, onApproved }) {
     }
   }
 
-  const approvalButtonProps = entry.approved
-    ? { variant: 'outlined', label: 'Unapprove', onPress: () => setEntryApproval(entry, false) }
-    : { icon: 'check', label: 'Approve', onPress: approveEntry };
-
   return (
     <>
       <SaveNotice isOffline={!isOnline} offlineMessage="You’re offline. Reconnect to change these hours." />
@@ -79,7 +89,8 @@ export function CoordinatorEntryActions({ entry, onApproved }) {
         <Button
           loading={pendingApproval !== null}
           disabled={!isOnline || !canApproveEntry(entry)}
-          {...approvalButtonProps}
+          onPress={entry.approved ? () => setEntryApproval(entry, false) : approveEntry}
+          {...getApprovalDisplay(entry)}
         />
       </Columns>
       {isCorrecting && <CorrectTimesSheet entry={entry} onDismiss={() => setIsCorrecting(false)} />}

@@ -16,6 +16,11 @@ function AdoptLocationButton({ entry, clockEvent }) {
     showSnackbar('Location saved');
   });
 
+  function openDialog() {
+    adoption.reset();
+    setIsConfirming(true);
+  }
+
   return (
     <>
       <Button
@@ -23,7 +28,7 @@ function AdoptLocationButton({ entry, clockEvent }) {
         icon="crosshairs-gps"
         label="Use as this address’s location"
         disabled={!isOnline}
-        onPress={() => setIsConfirming(true)}
+        onPress={openDialog}
         style={styles.button}
       />
       <ConfirmDialog

@@ -6,23 +6,20 @@ import { formatDuration } from '../../utils/dateTimeFormat';
 import { formatClockedDuration } from '../../utils/timesheetFormat';
 import { Row, Tag, Text } from '..';
 
+const MAX_INLINE_TITLE_LENGTH = 28;
+
 /** The text of a list row: `title` and `subtitle` beside the entry's hours, above its `tags`. */
 export function EntryRowContent({ entry, title, subtitle, tags }) {
-  const isLargeText = useIsLargeText();
-  const maxLineCount = isLargeText ? undefined : 2;
+  const isStacked = useIsLargeText() || title.length > MAX_INLINE_TITLE_LENGTH;
 
   return (
     <View style={styles.content}>
-      <View style={!isLargeText && styles.columns}>
-        <View style={!isLargeText && styles.names}>
-          <Text variant="cardTitle" numberOfLines={maxLineCount}>
-            {title}
-          </Text>
-          <Text tone="secondary" numberOfLines={maxLineCount}>
-            {subtitle}
-          </Text>
+      <View style={!isStacked && styles.columns}>
+        <View style={!isStacked && styles.names}>
+          <Text variant="cardTitle">{title}</Text>
+          <Text tone="secondary">{subtitle}</Text>
         </View>
-        <View style={!isLargeText && styles.hours}>
+        <View style={isStacked ? styles.hoursLine : styles.hoursColumn}>
           <Text variant="cardTitle" tabular>
             {formatClockedDuration(entry)}
           </Text>
@@ -46,5 +43,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.xs },
   columns: { flexDirection: 'row', gap: SPACING.sm },
   names: { flex: 1 },
-  hours: { alignItems: 'flex-end' },
+  hoursColumn: { alignItems: 'flex-end' },
+  hoursLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 });

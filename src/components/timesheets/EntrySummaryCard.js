@@ -6,7 +6,8 @@ import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatClockChange, formatDate, formatDuration } from '../../utils/dateTimeFormat';
 import { formatClockedDuration, formatClockTimes, formatEntryTimes } from '../../utils/timesheetFormat';
 import { getApprovalTag } from '../../utils/timesheetRows';
-import { Avatar, Card, Columns, Divider, IconRow, Notice, Row, Tag, Text } from '..';
+import { Card, Columns, Divider, IconRow, Notice, Row, Tag, Text } from '..';
+import { PersonHeading } from '../people/PersonHeading';
 
 function HoursColumn({ label, duration, times, tone }) {
   return (
@@ -33,15 +34,9 @@ export function EntrySummaryCard({ entry, isCoordinator }) {
 
   return (
     <Card featured style={styles.card}>
-      <Row gap="md">
-        <Avatar name={name} size={48} />
-        <View style={styles.heading}>
-          <Text variant="featured" tone="primary">
-            {name}
-          </Text>
-          <Text variant="bodyStrong">{formatDate(entry.date, 'long')}</Text>
-        </View>
-      </Row>
+      <PersonHeading name={name}>
+        <Text variant="bodyStrong">{formatDate(entry.date, 'long')}</Text>
+      </PersonHeading>
       <View style={styles.facts}>
         {isCoordinator && <IconRow icon="account-heart-outline">{entry.participantName}</IconRow>}
         <IconRow icon="map-marker-outline">{entry.address}</IconRow>
@@ -60,7 +55,7 @@ export function EntrySummaryCard({ entry, isCoordinator }) {
           times={formatEntryTimes(entry, timeZone)}
         />
       </Columns>
-      {clockChange && <IconRow icon="theme-light-dark">{clockChange}</IconRow>}
+      {clockChange && <IconRow icon="sun-clock-outline">{clockChange}</IconRow>}
       <Row>
         <Tag {...getApprovalTag(entry)} />
       </Row>
@@ -77,6 +72,5 @@ export function EntrySummaryCard({ entry, isCoordinator }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  heading: { flex: 1 },
   facts: { gap: SPACING.xs },
 });

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { ENTRY_FIELD_DISPLAY } from '../../constants/labels/timesheets';
+import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCorrectTimes } from '../../hooks/useTimesheets';
 import { useTimeZone } from '../../hooks/useTimeZone';
@@ -38,7 +40,7 @@ export function OverlapCard({ entry, isCoordinator }) {
         {overlappingEntry.participantName}
       </IconRow>
       <SaveNotice error={correction.error} errorTitle="Not corrected" onRetry={applySuggestion} />
-      <Columns gap="sm">
+      <Columns gap="sm" style={styles.buttons}>
         <Button
           variant="outlined"
           label="Other shift"
@@ -56,3 +58,7 @@ export function OverlapCard({ entry, isCoordinator }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { marginTop: SPACING.xs },
+});

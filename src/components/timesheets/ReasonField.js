@@ -1,17 +1,16 @@
 import { REASON_CHARACTER_LIMIT } from '../../utils/timesheetForms';
 import { TextField } from '..';
 
-export function ReasonField({ control, hint }) {
+export function ReasonField(fieldProps) {
   return (
     <TextField
       required
       multiline
-      control={control}
       name="reason"
       label="Reason"
-      hint={hint}
       minLineCount={2}
       characterLimit={REASON_CHARACTER_LIMIT}
+      {...fieldProps}
     />
   );
 }

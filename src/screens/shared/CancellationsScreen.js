@@ -3,6 +3,7 @@ import { useSession } from '../../hooks/useSession';
 import { useCancellations } from '../../hooks/useTimesheets';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { formatDateRange, formatDuration } from '../../utils/dateTimeFormat';
+import { NO_WORKER_NAME } from '../../utils/rosterRows';
 import { formatNoticeGiven } from '../../utils/shiftEditorText';
 import { formatClockTimes } from '../../utils/timesheetFormat';
 
@@ -29,7 +30,7 @@ export function CancellationsScreen({ navigation, route: { params: filter } }) {
             tone="warning"
             label={`Notice: ${formatNoticeGiven(cancellation.cancelledAt, cancellation.start)}`}
           />
-          {isCoordinator && <Tag icon="account-outline" label={cancellation.workerName ?? 'No worker'} />}
+          {isCoordinator && <Tag icon="account-outline" label={cancellation.workerName ?? NO_WORKER_NAME} />}
         </ListRow>
       </Card>
     );
@@ -48,7 +49,7 @@ export function CancellationsScreen({ navigation, route: { params: filter } }) {
             title={`Short notice, ${formatDateRange(filter.from, filter.to)}`}
             message={
               isCoordinator
-                ? 'Participants cancelled these shifts, which may still be payable and claimable. They’re in the supports export, but not the payroll export.'
+                ? 'These may still be payable and claimable. They’re in the Supports delivered export, but not Payroll.'
                 : 'Participants cancelled these shifts, so they aren’t in your hours. Ask your coordinator whether they’re paid.'
             }
           />

@@ -143,6 +143,16 @@ describe('clock events that need review', () => {
     expect(screen.getByText('08:58 – 13:03')).toBeOnTheScreen();
   });
 
+  test('closes an entry that has nothing left after a dismissal', async () => {
+    await renderSharedShift();
+    await pressButton('Dismiss');
+    await enterText('Reason', 'Tapped by mistake');
+
+    await pressButton('Dismiss clock time');
+
+    expect(screen.getByRole('heading', { name: 'Roster' })).toBeOnTheScreen();
+  });
+
   test('dismisses only the checked events, with the reason', async () => {
     const { server } = await renderSharedShift();
     await pressCheckbox('Clock-out 13:03');
