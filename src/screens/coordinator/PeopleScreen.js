@@ -59,5 +59,5 @@ export function PeopleScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  search: { flexGrow: 1, flexBasis: 160 },
 });
