@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     borderRadius: RADIUS.input,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
