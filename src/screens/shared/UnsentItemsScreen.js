@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
 import { Button, ConfirmDialog, EmptyState, Screen, Text, useSnackbar } from '../../components';
+import { UnsentIncidentCard } from '../../components/incidents/UnsentIncidentCard';
 import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { QueueLoadFailureNotice } from '../../components/offline/QueueLoadFailureNotice';
 import { UnsentItemCard } from '../../components/offline/UnsentItemCard';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useDiscardEntry, useQueue } from '../../hooks/useQueue';
+import { useDiscardEntry, useQueue, useUnsentCount } from '../../hooks/useQueue';
+import { useRefreshScreen } from '../../hooks/useRefreshScreen';
 import { isUnsent } from '../../utils/queueEntries';
 import { getEntryDisplay } from '../../utils/queueText';
 
@@ -15,12 +17,13 @@ const DISCARD_MESSAGES = {
     'Your provider won’t get this note, and it will be deleted from this phone. This can’t be undone.',
 };
 
-export function UnsentItemsScreen() {
+export function UnsentItemsScreen({ navigation }) {
   const now = useCurrentTime();
+  const refreshScreen = useRefreshScreen();
+  const unsentCount = useUnsentCount();
   const showSnackbar = useSnackbar();
   const { entries, loadStatus, retryEntry, flushEntries } = useQueue();
   const [entryToDiscard, setEntryToDiscard] = useState(null);
-  const unsentEntries = entries.filter(isUnsent);
   const hasWaitingEntry = entries.some(({ status }) => status === 'waiting');
 
   function sendWaitingEntries() {
@@ -31,6 +34,7 @@ export function UnsentItemsScreen() {
   return (
     <Screen
       title="Unsent items"
+      onRefresh={refreshScreen}
       footer={
         hasWaitingEntry && (
           <Button icon="cloud-upload-outline" label="Send now" onPress={sendWaitingEntries} />
@@ -39,7 +43,8 @@ export function UnsentItemsScreen() {
     >
       <OfflineBanner message="Clocking and case notes still work." />
       <QueueLoadFailureNotice />
-      {unsentEntries.map((entry) => (
+      <UnsentIncidentCard />
+      {entries.filter(isUnsent).map((entry) => (
         <UnsentItemCard
           key={entry.id}
           entry={entry}
@@ -54,12 +59,16 @@ export function UnsentItemsScreen() {
           connection.
         </Text>
       )}
-      {loadStatus === 'loaded' && unsentEntries.length === 0 && (
+      {loadStatus === 'loaded' && unsentCount === 0 && (
         <EmptyState
           tone="success"
           icon="cloud-check-outline"
           title="Nothing waiting to send"
-          message="Clock times and case notes wait here when there’s no reception."
+          message="Clock times, case notes and incident drafts wait here when there’s no reception."
+          action={{
+            label: 'See my shifts',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+          }}
         />
       )}
       {entryToDiscard && (

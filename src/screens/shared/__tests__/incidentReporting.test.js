@@ -128,6 +128,15 @@ describe('an incident draft', () => {
     expect(screen.getByText('Not sent')).toBeOnTheScreen();
   });
 
+  test('is listed in Unsent items', async () => {
+    const app = await renderOfflineDraft();
+
+    await app.navigate('UnsentItems');
+
+    expect(screen.getByText('Incident report')).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing waiting to send')).toBeNull();
+  });
+
   test('prompts on reconnection instead of sending itself', async () => {
     const app = await renderOfflineDraft();
 
