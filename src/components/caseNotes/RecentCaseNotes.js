@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Card, EmptyState, hasQueryData, QueryState, SectionTitle } from '..';
+import { Card, EmptyState, hasQueryData, QueryState, SectionTitle } from '..';
 import { useRecentCaseNotes } from '../../hooks/useCaseNotes';
 import { CaseNoteCard } from './CaseNoteCard';
 
@@ -15,14 +15,11 @@ export function RecentCaseNotes({ participantId }) {
     <>
       <SectionTitle
         title="Recent case notes"
-        trailing={
-          <Button
-            variant="text"
-            label="See all"
-            aria-label="See all case notes"
-            onPress={() => navigation.navigate('Participant', { participantId })}
-          />
-        }
+        action={{
+          label: 'See all',
+          'aria-label': 'See all case notes',
+          onPress: () => navigation.navigate('Participant', { participantId }),
+        }}
       />
       {visibleNotes.map((caseNote) => (
         <CaseNoteCard key={caseNote.id} caseNote={caseNote} />

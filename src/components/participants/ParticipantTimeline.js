@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, ChoiceChips, EmptyState, QueryList, SearchField, SectionTitle, SkeletonCards } from '..';
+import { ChoiceChips, EmptyState, QueryList, SearchField, SectionTitle, SkeletonCards } from '..';
 import { CASE_NOTE_CATEGORY_OPTIONS } from '../../constants/labels/caseNotes';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useParticipantTimeline } from '../../hooks/useParticipantTimeline';
@@ -69,21 +69,18 @@ export function ParticipantTimeline({ participantId, isCoordinator, onExport, ch
     listRef.current.scrollToOffset({ offset: searchFieldOffset.current, animated: true });
   }
 
-  const exportButton = (
-    <Button
-      variant="text"
-      icon="export-variant"
-      label="Export"
-      aria-label="Export case notes"
-      onPress={onExport}
-    />
-  );
+  const exportAction = {
+    icon: 'export-variant',
+    label: 'Export',
+    'aria-label': 'Export case notes',
+    onPress: onExport,
+  };
   const header = (
     <>
       {children}
       <SectionTitle
         title={isCoordinator ? 'Timeline' : 'Case notes'}
-        trailing={isCoordinator && exportButton}
+        action={isCoordinator && exportAction}
       />
       <View onLayout={({ nativeEvent }) => (searchFieldOffset.current = nativeEvent.layout.y)}>
         <SearchField

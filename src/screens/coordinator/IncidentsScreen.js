@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
-  Button,
   ChoiceChips,
   EmptyState,
   Fab,
@@ -41,24 +40,17 @@ export function IncidentsScreen({ navigation }) {
   });
 
   const reportAction = { label: 'Report incident', onPress: () => navigation.navigate('IncidentForm', {}) };
+  const exportAction = {
+    icon: 'export-variant',
+    label: 'Export register',
+    onPress: () => setIsExporting(true),
+  };
 
   function renderRow({ item: { incident, title }, index }) {
-    if (incident) {
-      return <IncidentCard incident={incident} />;
-    }
-    const exportButton = (
-      <Button
-        variant="text"
-        icon="export-variant"
-        label="Export register"
-        onPress={() => setIsExporting(true)}
-        style={styles.exportButton}
-      />
-    );
-    return index === 0 ? (
-      <SectionTitle title={title} trailing={exportButton} style={styles.firstTitle} />
+    return incident ? (
+      <IncidentCard incident={incident} />
     ) : (
-      <SectionTitle title={title} style={styles.laterTitle} />
+      <SectionTitle title={title} action={index === 0 && exportAction} style={styles.title} />
     );
   }
 
@@ -121,7 +113,5 @@ export function IncidentsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  firstTitle: { marginTop: 0 },
-  laterTitle: { marginVertical: SPACING.sm },
-  exportButton: { paddingHorizontal: SPACING.xs },
+  title: { marginTop: SPACING.sm, marginBottom: SPACING.xs },
 });
