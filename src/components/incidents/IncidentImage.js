@@ -43,7 +43,7 @@ export function IncidentImage({ photo, label, size }) {
       {source && (
         <Image
           accessibilityIgnoresInvertColors
-          aria-label={label}
+          alt={label}
           source={source}
           resizeMode={size === 'full' ? 'contain' : 'cover'}
           onError={() => setHasLoadFailed(true)}
