@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, IconRow, Row, ShiftStatusTag, Text } from '..';
 import { SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
-import { getClockState } from '../../utils/clockState';
+import { getWorkerShiftStatus } from '../../utils/clockState';
 import { formatShiftTimes, formatTimeRange } from '../../utils/dateTimeFormat';
 import { PersonHeading } from '../people/PersonHeading';
 import { ShiftFacts } from './ShiftFacts';
@@ -14,7 +14,6 @@ export function ShiftSummaryCard({ shift, now }) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const { clockedInAt, clockedOutAt } = shift;
-  const status = getClockState(shift, now) === 'clock_in_closed' ? 'missed' : shift.status;
   const timesheetAction = {
     label: 'Timesheet',
     onPress: () => navigation.navigate('TimesheetEntry', { shiftId: shift.id }),
@@ -27,7 +26,7 @@ export function ShiftSummaryCard({ shift, now }) {
           <Text variant="bodyStrong" tabular style={styles.times}>
             {formatShiftTimes(shift, now, timeZone)}
           </Text>
-          <ShiftStatusTag status={status} />
+          <ShiftStatusTag status={getWorkerShiftStatus(shift, now)} />
         </Row>
       </PersonHeading>
       {clockedInAt && clockedOutAt && (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Sheet } from '..';
 import { SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
+import { getWorkerShiftStatus } from '../../utils/clockState';
 import { getLocalDate } from '../../utils/dateTime';
 import { listWeekDates } from '../../utils/dateTimeCalendar';
 import { formatDate } from '../../utils/dateTimeFormat';
@@ -14,12 +15,16 @@ import { WeekStripDay } from './WeekStripDay';
 // A day with several shifts shows the first of these statuses that it has.
 const STATUS_PRIORITY = ['in_progress', 'missed', 'scheduled', 'completed', 'cancelled'];
 
-/** The status of each day in the week of `today`. A day opens its shift, or a list if it has several. */
-export function WeekStrip({ shifts, today }) {
+/** The status of each day in the week of `now`. A day opens its shift, or a list if it has several. */
+export function WeekStrip({ shifts, now }) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
+  const today = getLocalDate(now, timeZone);
   const [listedDate, setListedDate] = useState(null);
-  const filterByDate = (date) => shifts.filter((shift) => getLocalDate(shift.start, timeZone) === date);
+  const listDayShifts = (date) =>
+    shifts
+      .filter((shift) => getLocalDate(shift.start, timeZone) === date)
+      .map((shift) => ({ ...shift, status: getWorkerShiftStatus(shift, now) }));
 
   const openShift = useCallback(
     (shiftId) => {
@@ -32,7 +37,7 @@ export function WeekStrip({ shifts, today }) {
   return (
     <Card padded={false} style={styles.strip}>
       {listWeekDates(today).map((date) => {
-        const dayShifts = filterByDate(date);
+        const dayShifts = listDayShifts(date);
         return (
           <WeekStripDay
             key={date}
@@ -49,7 +54,7 @@ export function WeekStrip({ shifts, today }) {
       {listedDate && (
         <Sheet visible title={formatDate(listedDate, 'long')} onDismiss={() => setListedDate(null)}>
           <View>
-            {filterByDate(listedDate).map((shift) => (
+            {listDayShifts(listedDate).map((shift) => (
               <ShiftRow
                 key={shift.id}
                 shift={shift}

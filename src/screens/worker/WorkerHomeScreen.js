@@ -19,7 +19,6 @@ import { useRefreshScreen } from '../../hooks/useRefreshScreen';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { useWorkerRoster, useWorkerRosterQuery } from '../../hooks/useWorkerRoster';
 import { getAvailableClockKind } from '../../utils/clockState';
-import { getLocalDate } from '../../utils/dateTime';
 import { groupHomeShifts } from '../../utils/homeShifts';
 
 export function WorkerHomeScreen() {
@@ -69,7 +68,7 @@ function HomeSections({ now }) {
       {unclosedShifts.map((shift) => (
         <MissingClockEventNotice key={shift.id} shift={shift} />
       ))}
-      <WeekStrip shifts={shifts} today={getLocalDate(now, timeZone)} />
+      <WeekStrip shifts={shifts} now={now} />
       <OpenOffersCard />
       <NotificationPermissionCard />
       {(featuredShift || upcomingShifts.length > 0) && <UpcomingShifts shifts={upcomingShifts} />}

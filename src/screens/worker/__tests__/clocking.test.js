@@ -97,6 +97,12 @@ describe('Worker home', () => {
     expect(screen.getAllByRole('button', { name: /^Oliver Tran, Monday 8 March/ })).toHaveLength(2);
   });
 
+  test('marks an ended shift as missed in the week strip before the server does', async () => {
+    await renderHome({ now: '2027-03-08 13:00' });
+
+    expect(getButton('Today, Monday 8 March: 1 shift, missed')).toBeOnTheScreen();
+  });
+
   test('points out a shift whose clock-out window has closed', async () => {
     await renderHome({ now: '2027-03-09 01:01', shifts: [OPEN_SHIFT] });
 
