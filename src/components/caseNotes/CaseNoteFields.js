@@ -23,7 +23,7 @@ export function CaseNoteFields({ form, draftStatus, onChange }) {
           control={form.control}
           name="body"
           label="Note"
-          hint="Their support team can read this."
+          hint="Their team can read this."
           minLineCount={6}
           characterLimit={CASE_NOTE_CHARACTER_LIMIT}
           onChangeText={onChange}

@@ -51,7 +51,7 @@ export function NewCaseNoteForm({ participantId, participantName, shiftId = null
       hasUnsavedChanges={hasUnsavedChanges}
       onDiscard={discardDraft}
     >
-      <OfflineBanner message="You can still save this note. It’ll send when you’re back online." />
+      <OfflineBanner message="You can still save this note." />
       <CaseNoteSubject
         participantName={participantName}
         detail={formatDate(getLocalDate(clock.getCurrentTime(), timeZone), 'long')}

@@ -10,8 +10,8 @@ import { getAvailableClockKind, getShiftProgress } from '../../utils/clockState'
 import { describeClockInOpening } from '../../utils/clockText';
 import { ClockRing } from './ClockRing';
 
-// The circle grows with its text up to this scale, at which it still fits the narrowest phone.
-const MAX_FONT_SCALE = 1.75;
+// The circle grows with its text up to this scale. A larger one needs scrolling below the offline banner.
+const MAX_FONT_SCALE = 1.5;
 const PRESSED_SCALE = 0.95;
 
 /** The main clock button, for a `shift` that is before its clock-in window or inside a clock window. */
