@@ -1,13 +1,10 @@
 import { defineScreenshots } from '../support/catalogue';
 import { openTab } from '../support/fixtures';
+import { pressButton } from '../support/formActions';
 import { buildUniqueEmail, createOrganisation } from '../support/organisation';
 import { enterCode, requestCodeOnScreen, signInOnScreen } from '../support/signIn';
 
 const LONG_NAME = 'Anastasia Wilhelmina Featherstonehaugh-Papadopoulos-Nguyen';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function inviteWorker({ organisation }, email = buildUniqueEmail()) {
   await organisation.coordinator.api.post('/users', { name: 'Mia Rossi', role: 'worker', email });

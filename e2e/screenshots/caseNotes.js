@@ -34,9 +34,7 @@ defineScreenshots([
     async open({ page }) {
       await openParticipant(page, 'Grace Okafor');
       await page.getByText('Planned the week').waitFor();
-      await page
-        .getByRole('heading', { name: 'Timeline' })
-        .evaluate((heading) => heading.parentElement.scrollIntoView());
+      await page.getByRole('searchbox', { name: 'Search notes' }).focus();
     },
   },
   {

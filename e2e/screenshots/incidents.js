@@ -2,14 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { defineScreenshots } from '../support/catalogue';
 import { openTab, toInstant } from '../support/fixtures';
+import { pressButton } from '../support/formActions';
 import { choosePhoto, fillIncidentReport, openIncidentForm } from '../support/incidents';
 
 const LONG_NAME = 'Anastasia Wilhelmina Featherstonehaugh-Papadopoulos-Nguyen';
 const TEXT_FILE = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Not an image') };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 function scrollToHeading(page, name) {
   return page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
