@@ -19,7 +19,6 @@ const STATUS_PRIORITY = ['in_progress', 'missed', 'scheduled', 'completed', 'can
 export function WeekStrip({ shifts, now }) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
-  const today = getLocalDate(now, timeZone);
   const [listedDate, setListedDate] = useState(null);
   const listDayShifts = (date) =>
     shifts
@@ -33,6 +32,7 @@ export function WeekStrip({ shifts, now }) {
     },
     [navigation],
   );
+  const today = getLocalDate(now, timeZone);
 
   return (
     <Card padded={false} style={styles.strip}>
