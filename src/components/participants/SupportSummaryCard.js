@@ -47,5 +47,5 @@ export function SupportSummaryCard({ participant }) {
 }
 
 const styles = StyleSheet.create({
-  contact: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  contact: { flexGrow: 1, flexBasis: 120 },
 });
