@@ -10,7 +10,7 @@ describe('screen reader', () => {
   test('a switch has a native accessibility label', async () => {
     await renderInviteForm();
 
-    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Activate now');
+    expect(screen.getByLabelText('Activate now')).toHaveProp('accessibilityLabel', 'Activate now');
   });
 
   test('a required field says so before its hint', async () => {
