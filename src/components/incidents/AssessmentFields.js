@@ -20,7 +20,7 @@ export function AssessmentFields({ form }) {
       <View>
         <SectionTitle title="Is this reportable?" />
         <Text tone="secondary">
-          Registered providers must report these when they’re connected with their supports. Allegations
+          Registered providers must report any of these that is connected with their supports. Allegations
           count.
         </Text>
       </View>

@@ -12,7 +12,7 @@ export function EmergencyNotice({ isOnline }) {
         announce
         tone="danger"
         icon="cloud-off-outline"
-        title="You’re offline, so this can’t be sent yet"
+        title="You can’t send this offline"
         message="It stays on this phone as a draft. If it’s urgent, call emergency services directly."
       >
         <CallEmergencyButton />

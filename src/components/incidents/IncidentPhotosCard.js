@@ -51,7 +51,7 @@ export function IncidentPhotosCard({ incident }) {
       />
       {photos.length < MAX_PHOTO_COUNT && (
         <Text variant="caption" tone="secondary">
-          A photo is sent as soon as you add it, and can’t be deleted afterwards.
+          Photos are sent straight away and can’t be deleted.
         </Text>
       )}
     </Card>

@@ -47,7 +47,7 @@ export const REPORTABLE_CATEGORY_DISPLAY = {
   death: { label: 'Death', hint: 'The death of a person with disability.' },
   serious_injury: {
     label: 'Serious injury',
-    hint: 'Of a person with disability. It can include a fracture, burn, deep cut, extensive bruising or concussion.',
+    hint: 'Serious injury of a person with disability, such as a fracture, burn, deep cut, extensive bruising or concussion.',
   },
   abuse_neglect: {
     label: 'Abuse or neglect',
