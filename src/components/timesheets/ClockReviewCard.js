@@ -23,14 +23,16 @@ function ReviewForm({ entry, events }) {
   const [isUncheckedById, setIsUncheckedById] = useState({});
   const clockEventIds = events.map((event) => event.id).filter((id) => !isUncheckedById[id]);
   const { shiftId, workerId, version } = entry;
-  const acceptMutation = useAcceptClockEvents(() => showSnackbar('Clock time accepted'));
-  const dismissMutation = useDismissClockEvents(() => {
-    showSnackbar('Clock time dismissed');
-    // An entry that held only these events can now answer 404.
-    const isEntryEmpty = !entry.clockedInAt && clockEventIds.length === events.length;
-    if (isEntryEmpty && navigation.isFocused()) {
-      navigation.goBack();
-    }
+  const acceptMutation = useAcceptClockEvents({ onSuccess: () => showSnackbar('Clock time accepted') });
+  const dismissMutation = useDismissClockEvents({
+    onSuccess() {
+      showSnackbar('Clock time dismissed');
+      // An entry that held only these events can now answer 404.
+      const isEntryEmpty = !entry.clockedInAt && clockEventIds.length === events.length;
+      if (isEntryEmpty && navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
   });
 
   return (

@@ -11,8 +11,8 @@ import { DecisionButtons } from './DecisionButtons';
 export function CorrectionRequestCard({ entry, isCoordinator }) {
   const timeZone = useTimeZone();
   const showSnackbar = useSnackbar();
-  const acceptMutation = useAcceptCorrectionRequest(() => showSnackbar('Hours corrected'));
-  const declineMutation = useDeclineCorrectionRequest(() => showSnackbar('Request declined'));
+  const acceptMutation = useAcceptCorrectionRequest({ onSuccess: () => showSnackbar('Hours corrected') });
+  const declineMutation = useDeclineCorrectionRequest({ onSuccess: () => showSnackbar('Request declined') });
   const { id, status, clockIn, clockOut, reason, declineReason } = entry.correctionRequest;
   const timesText = formatClockTimes(clockIn, clockOut, timeZone, entry.date);
   const { label, tone } = ENTRY_FIELD_DISPLAY.correctionRequested;

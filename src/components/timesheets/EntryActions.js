@@ -29,9 +29,11 @@ function getApprovalDisplay(entry) {
 
 function CorrectTimesSheet({ entry, onDismiss }) {
   const showSnackbar = useSnackbar();
-  const mutation = useCorrectTimes(() => {
-    onDismiss();
-    showSnackbar('Hours corrected');
+  const mutation = useCorrectTimes({
+    onSuccess() {
+      onDismiss();
+      showSnackbar('Hours corrected');
+    },
   });
 
   return (
@@ -48,9 +50,11 @@ function CorrectTimesSheet({ entry, onDismiss }) {
 
 function RequestCorrectionSheet({ entry, onDismiss }) {
   const showSnackbar = useSnackbar();
-  const mutation = useRequestCorrection(() => {
-    onDismiss();
-    showSnackbar('Request sent to your coordinator');
+  const mutation = useRequestCorrection({
+    onSuccess() {
+      onDismiss();
+      showSnackbar('Request sent to your coordinator');
+    },
   });
 
   return (

@@ -11,9 +11,11 @@ function AdoptLocationButton({ entry, clockEvent }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
-  const adoption = useAdoptLocation(() => {
-    setIsConfirming(false);
-    showSnackbar('Location saved');
+  const adoption = useAdoptLocation({
+    onSuccess() {
+      setIsConfirming(false);
+      showSnackbar('Location saved');
+    },
   });
 
   function openDialog() {

@@ -12,9 +12,11 @@ function KilometresSheet({ entry: { shiftId, workerId, kilometres }, onDismiss }
     resolver: kilometresResolver,
     defaultValues: { kilometres: String(kilometres ?? '') },
   });
-  const mutation = useSetKilometres(() => {
-    onDismiss();
-    showSnackbar('Kilometres saved');
+  const mutation = useSetKilometres({
+    onSuccess() {
+      onDismiss();
+      showSnackbar('Kilometres saved');
+    },
   });
 
   return (

@@ -23,7 +23,7 @@ export function OverlapCard({ entry, isCoordinator }) {
   const timeZone = useTimeZone();
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
-  const correction = useCorrectTimes(() => showSnackbar('Hours corrected'));
+  const correction = useCorrectTimes({ onSuccess: () => showSnackbar('Hours corrected') });
   const { shiftId, workerId, version, overlappingEntry, suggestedTimes } = entry;
 
   function applySuggestion() {
