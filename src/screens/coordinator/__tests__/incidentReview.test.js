@@ -200,6 +200,19 @@ describe('the public holidays that deadlines skip', () => {
     expect(screen.getByText('Removed')).toBeOnTheScreen();
   });
 
+  test('refresh the open timesheets without a live update', async () => {
+    const app = await renderCoordinatorApp({
+      publicHolidays: [{ ...AUSTRALIA_DAY, isRemoved: true }],
+      route: { name: 'Timesheets' },
+    });
+    await app.navigate('PublicHolidays');
+    const requestCount = app.server.requests.length;
+
+    await pressButton('Restore Australia Day');
+
+    expect(app.server.requests.slice(requestCount).map(({ path }) => path)).toContain('/timesheets');
+  });
+
   test('take a removed day back', async () => {
     await renderHolidays({ ...AUSTRALIA_DAY, isRemoved: true });
 

@@ -105,6 +105,22 @@ describe('the incident form', () => {
     expect(screen.getByText(/first sent\.\s+Immediate actions: Called an ambulance\.$/)).toBeOnTheScreen();
   });
 
+  test('repeats the id of that update on a further retry', async () => {
+    const app = await renderFilledForm();
+    app.server.loseNextResponse();
+    await pressButton('Submit report');
+    await enterText('Immediate actions', 'Called an ambulance.');
+    app.server.refuse('POST /incidents/:incidentId/updates', UNAVAILABLE);
+
+    await pressButton('Retry');
+    await pressButton('Retry');
+
+    const updateIds = app.server.requests
+      .filter(({ path }) => path.endsWith('/updates'))
+      .map(({ body }) => body.id);
+    expect(updateIds).toEqual([expect.any(String), updateIds[0]]);
+  });
+
   test('offers the roster’s participants when their list cannot be loaded', async () => {
     await renderForm({ arrange: ({ server }) => server.refuse('GET /participants', UNAVAILABLE) });
 
