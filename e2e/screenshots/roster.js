@@ -34,6 +34,12 @@ async function addLongNameShifts({ organisation }) {
   });
 }
 
+/** Lets the server handle the request, while the app sees a network error. */
+async function dropResponse(route) {
+  await route.fetch();
+  await route.abort();
+}
+
 async function addOneShift({ organisation }) {
   const worker = await organisation.addWorker();
   const participant = await organisation.addParticipant();
@@ -264,6 +270,20 @@ defineScreenshots([
     ...longNames,
     loading: '/shift-series',
     open: ({ page }) => saveSeriesChange(page),
+  },
+  {
+    name: 'editor-already-created',
+    ...oneShift,
+    async open({ page }) {
+      await pressButton(page, 'Create shift');
+      await selectOption(page, 'Participant', 'Oliver Tran');
+      await page.route('**/shifts', dropResponse, { times: 1 });
+      await pressButton(page, 'Save shift');
+      await waitForText(page, 'Retry');
+      await pickTime(page, 'End', '14:00');
+      await pressButton(page, 'Save shift');
+      await waitForText(page, 'An earlier try was saved');
+    },
   },
   {
     name: 'saved',

@@ -95,5 +95,13 @@ defineScreenshots([
   describeWorkerState('hours-request', 'Not approved yet', 'Ask for a correction'),
   { ...describeCoordinatorState('entry-failed', 'Variance'), failing: '/timesheets/' },
   { ...describeCoordinatorState('export-failed', 'Export', 'Payroll'), failing: '/timesheets/' },
-  { ...describeCoordinatorState('approved', 'Variance', /^Approve$/), ...LONG_NAME_OPTIONS },
+  {
+    name: 'approved',
+    user: 'coordinator',
+    ...LONG_NAME_OPTIONS,
+    async open({ page }) {
+      await buildOpener('Timesheets', 'Variance', /^Approve$/)({ page });
+      await page.getByRole('button', { name: 'Undo' }).waitFor();
+    },
+  },
 ]);

@@ -112,6 +112,12 @@ describe('correction request', () => {
     expect(screen.getByText('4 h 40 min')).toBeOnTheScreen();
   });
 
+  test('says that approval keeps the clocked hours', async () => {
+    await renderRequest();
+
+    expect(screen.getByRole('button', { name: /^Approve/ })).toHaveAccessibleName('Approve as is');
+  });
+
   test('needs a reason to decline', async () => {
     await renderRequest();
     await pressButton('Decline');
