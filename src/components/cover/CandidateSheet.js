@@ -12,7 +12,7 @@ import { CandidateRow } from './CandidateRow';
 
 /** A searchable list of every active worker for `shift`. */
 export function CandidateSheet({ visible, onDismiss, shift, candidates, now, onAssign }) {
-  const subtitle = `${shift.participantName} · ${formatShiftTimes(shift, now, useTimeZone())}`;
+  const subtitle = `${shift.participantName}\n${formatShiftTimes(shift, now, useTimeZone())}`;
 
   return (
     <Sheet scrollable={false} visible={visible} title="All workers" subtitle={subtitle} onDismiss={onDismiss}>

@@ -25,7 +25,7 @@ const WORKER_TEXT = {
 
 function buildCoordinatorText(firstName) {
   return {
-    introduction: `${firstName} will come off this shift, and it will go on the cover board.`,
+    introduction: `${firstName} will come off this shift. Next, you can find cover.`,
     submitLabel: 'Mark as needing cover',
     confirmation: `${firstName} is off this shift`,
   };
@@ -56,7 +56,7 @@ function CantAttendForm({ shift: initialShift, onDismiss, onRecorded }) {
     <FormSheet
       visible
       title="Can’t attend"
-      subtitle={`${shift.participantName} · ${times}`}
+      subtitle={`${shift.participantName}\n${times}`}
       form={form}
       submitLabel={text.submitLabel}
       offlineMessage={text.offlineMessage}
@@ -66,14 +66,7 @@ function CantAttendForm({ shift: initialShift, onDismiss, onRecorded }) {
       onDismiss={onDismiss}
     >
       <Text>{text.introduction}</Text>
-      <ChoiceField
-        segmented
-        required
-        control={form.control}
-        name="reason"
-        label="Reason"
-        options={REASON_OPTIONS}
-      />
+      <ChoiceField required control={form.control} name="reason" label="Reason" options={REASON_OPTIONS} />
       <TextField
         multiline
         control={form.control}

@@ -46,7 +46,7 @@ export function CancelShiftSheet({ shift, onDismiss, onCancelled }) {
     <FormSheet
       visible
       title="Cancel this shift?"
-      subtitle={`${shift.participantName} · ${formatShiftTimes(shift, now, timeZone)}`}
+      subtitle={`${shift.participantName}\n${formatShiftTimes(shift, now, timeZone)}`}
       onDismiss={onDismiss}
       hasUnsavedChanges={false}
       form={form}
@@ -59,7 +59,6 @@ export function CancelShiftSheet({ shift, onDismiss, onCancelled }) {
       errorTitle="Not cancelled"
     >
       <ChoiceField
-        segmented
         required
         control={form.control}
         name="requestedBy"
@@ -68,7 +67,6 @@ export function CancelShiftSheet({ shift, onDismiss, onCancelled }) {
       />
       {shift.series && (
         <ChoiceField
-          segmented
           control={form.control}
           name="scope"
           label="Which shifts?"

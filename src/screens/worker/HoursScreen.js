@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { EmptyState, QueryList, Screen, SectionTitle } from '../../components';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { CancellationsLink } from '../../components/timesheets/CancellationsLink';
 import { HoursRow } from '../../components/timesheets/HoursRow';
 import { HoursSummary } from '../../components/timesheets/HoursSummary';
@@ -25,6 +26,7 @@ export function HoursScreen() {
   return (
     <Screen scrollable={false} title="My hours">
       <QueryList
+        hasOfflineBanner
         query={query}
         items={entries}
         keyExtractor={getEntryKey}
@@ -32,6 +34,7 @@ export function HoursScreen() {
         skeleton={<TimesheetsSkeleton />}
         header={
           <>
+            <OfflineBanner updatedAt={query.dataUpdatedAt} />
             <PeriodBanner
               range={range}
               periodName={period?.label ?? 'Change'}
