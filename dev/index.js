@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 
 import { App } from '../src/App';
+import './browserPreview.css';
 import { createDevServices } from './createDevServices';
 import { AppWithDevMenu } from './devMenu/AppWithDevMenu';
 import { readLaunchOptions } from './launchOptions';
