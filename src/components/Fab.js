@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FAB, useTheme } from 'react-native-paper';
 
-import { SIZE, SPACING } from '../constants/theme';
+import { MAX_PINNED_FONT_SCALE, SIZE, SPACING } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useIsSnackbarVisible } from './Snackbar';
 
@@ -12,7 +12,8 @@ export function Fab({ icon = 'plus', label, onPress }) {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const isSnackbarVisible = useIsSnackbarVisible();
-  const bottom = bottomInset + SPACING.lg + (isSnackbarVisible ? SNACKBAR_CLEARANCE : 0);
+  const clearance = SNACKBAR_CLEARANCE * Math.min(useWindowDimensions().fontScale, MAX_PINNED_FONT_SCALE);
+  const bottom = bottomInset + SPACING.lg + (isSnackbarVisible ? clearance : 0);
 
   return (
     <FAB

@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { MAX_FONT_SCALE, RADIUS, SIZE, SPACING } from '../constants/theme';
+import { MAX_PINNED_FONT_SCALE, RADIUS, SIZE, SPACING } from '../constants/theme';
 import { announceMessage } from '../services/device/screenReader';
 
 const DURATION_MS = 4000;
@@ -44,7 +44,7 @@ export function SnackbarProvider({ children }) {
           accessibilityLiveRegion="none"
           action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
           duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           onDismiss={dismissSnackbar}
           pointerEvents={snackbar.action ? 'auto' : 'none'}
           style={styles.snackbar}

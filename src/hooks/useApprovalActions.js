@@ -1,4 +1,5 @@
 import { getErrorMessage } from '../utils/errorMessage';
+import { getFirstName } from '../utils/names';
 import { formatCount } from '../utils/text';
 import { useApproveUnflagged, useSetApproval, useUndoApproval } from './useTimesheets';
 import { useTimeZone } from './useTimeZone';
@@ -37,7 +38,10 @@ export function useApprovalActions(showSnackbar) {
     const { shiftId, workerId, version } = entry;
     try {
       const approval = await entryMutation.mutateAsync({ shiftId, workerId, version, approved });
-      showApproval(approved ? `${entry.workerName}’s hours approved` : 'Approval removed', approval);
+      showApproval(
+        approved ? `${getFirstName(entry.workerName)}’s hours approved` : 'Approval removed',
+        approval,
+      );
       return true;
     } catch (error) {
       showFailure(approved ? 'Not approved.' : 'Still approved.', error, () =>
