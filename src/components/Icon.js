@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import { getForegroundColor } from '../constants/theme';
@@ -12,7 +13,7 @@ import { getForegroundColor } from '../constants/theme';
  * @param {import('../constants/theme').ForegroundTone} [props.tone]
  * @param {string} [props.color] A theme colour that overrides `tone`.
  */
-export function Icon({ name, size = 20, tone = 'secondary', color, style }) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'secondary', color, style }) {
   const theme = useTheme();
 
   return (
@@ -24,4 +25,4 @@ export function Icon({ name, size = 20, tone = 'secondary', color, style }) {
       style={style}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { Text as PaperText, useTheme } from 'react-native-paper';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
-import { getForegroundColor, MAX_FONT_SCALE } from '../constants/theme';
+import { getForegroundColor, MAX_FONT_SCALE, TYPOGRAPHY } from '../constants/theme';
 
 /**
  * Themed text. Other props go to React Native's Text.
@@ -27,16 +27,16 @@ export function Text({
   const colorStyle = { color: color ?? getForegroundColor(theme, tone) };
 
   return (
-    <PaperText
-      variant={variant}
+    <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[colorStyle, tabular && styles.tabular, centered && styles.centered, style]}
+      style={[styles[variant], colorStyle, tabular && styles.tabular, centered && styles.centered, style]}
       {...textProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

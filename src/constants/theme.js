@@ -98,7 +98,7 @@ function createPaperFonts(baseFonts) {
     const fontFamily = font.fontWeight === '400' ? FONT_FAMILY.regular : FONT_FAMILY.semiBold;
     return [variant, { ...font, ...createFont(fontFamily), letterSpacing: 0 }];
   });
-  return { ...Object.fromEntries(entries), ...TYPOGRAPHY };
+  return Object.fromEntries(entries);
 }
 
 // Both themes extend Paper's light one, because importing MD3DarkTheme bundles every Paper component.

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -19,13 +20,6 @@ export function TabBar({ tabs, state, navigation, insets }) {
     paddingBottom: insets.bottom,
   };
 
-  function openTab(route, isSelected) {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isSelected && !event.defaultPrevented) {
-      navigation.navigate(route.name);
-    }
-  }
-
   return (
     <View role="tablist" aria-label="Main" style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => (
@@ -33,16 +27,25 @@ export function TabBar({ tabs, state, navigation, insets }) {
           key={route.key}
           tab={tabs[index]}
           isSelected={index === state.index}
-          onPress={() => openTab(route, index === state.index)}
+          routeKey={route.key}
+          navigation={navigation}
         />
       ))}
     </View>
   );
 }
 
-function TabButton({ tab: { name, icon, useBadgeCount = () => 0 }, isSelected, onPress }) {
+const TabButton = memo(function TabButton({ tab, isSelected, routeKey, navigation }) {
+  const { name, icon, useBadgeCount = () => 0 } = tab;
   const badgeCount = useBadgeCount();
   const tone = isSelected ? 'primary' : 'secondary';
+
+  function openTab() {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) {
+      navigation.navigate(name);
+    }
+  }
 
   return (
     <Touchable
@@ -52,7 +55,7 @@ function TabButton({ tab: { name, icon, useBadgeCount = () => 0 }, isSelected, o
       // Five fully scaled labels do not fit. As in a system tab bar, a long press magnifies one on iOS.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
-      onPress={onPress}
+      onPress={openTab}
       style={styles.button}
     >
       <View>
@@ -70,7 +73,7 @@ function TabButton({ tab: { name, icon, useBadgeCount = () => 0 }, isSelected, o
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useDeferredValue } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -19,6 +20,8 @@ export function RoundClockButton({ shift, now, onClock }) {
   const { tones } = useTheme();
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   const kind = getAvailableClockKind(shift, now);
+  // The ring loads the SVG library, which must not delay the new label.
+  const hasProgressRing = useDeferredValue(kind === 'out', false);
   const ringSize = SIZE.clockRing * scale;
   const sizeStyle = { width: SIZE.clockButton * scale, height: SIZE.clockButton * scale };
   const ringStyle = {
@@ -29,7 +32,7 @@ export function RoundClockButton({ shift, now, onClock }) {
 
   return (
     <View style={[styles.circle, styles.ring, ringStyle]}>
-      {kind === 'out' && <ClockRing size={ringSize} progress={getShiftProgress(shift, now)} />}
+      {hasProgressRing && <ClockRing size={ringSize} progress={getShiftProgress(shift, now)} />}
       {kind ? (
         <EnabledButton kind={kind} style={sizeStyle} onPress={() => onClock(shift, kind)} />
       ) : (

@@ -9,11 +9,21 @@ import { filterShiftsByStatus } from '../../utils/rosterRows';
 const FILTER_STATUSES = ['needs_cover', 'unfilled'];
 
 /** The status filters with their counts in `shifts`, and a name search that opens in their place. */
-export function RosterFilters({ shifts, now, view, statuses, onChangeStatuses, searchText, onChangeSearchText }) {
+export function RosterFilters({
+  shifts,
+  now,
+  view,
+  statuses,
+  onChangeStatuses,
+  searchText,
+  onChangeSearchText,
+}) {
   const [isSearchOpen, setIsSearchOpen] = useState(searchText !== '');
 
   function toggleStatus(status) {
-    onChangeStatuses(statuses.includes(status) ? statuses.filter((other) => other !== status) : [...statuses, status]);
+    onChangeStatuses(
+      statuses.includes(status) ? statuses.filter((other) => other !== status) : [...statuses, status],
+    );
   }
 
   // The search hides the chips, so a filter that stayed on would remove rows for no visible reason.
@@ -30,7 +40,13 @@ export function RosterFilters({ shifts, now, view, statuses, onChangeStatuses, s
   if (isSearchOpen) {
     return (
       <Row>
-        <SearchField autoFocus label={`Search ${view}s`} value={searchText} onChangeText={onChangeSearchText} style={styles.fill} />
+        <SearchField
+          autoFocus
+          label={`Search ${view}s`}
+          value={searchText}
+          onChangeText={onChangeSearchText}
+          style={styles.fill}
+        />
         <Button variant="text" label="Cancel" aria-label="Cancel search" onPress={closeSearch} />
       </Row>
     );

@@ -22,7 +22,8 @@ export function RosterNavigator({ unit, date, today, onChange }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const period = getPeriod(unit, date);
   const year = date.slice(0, 4);
-  const label = today.startsWith(year) || period.label.includes(year) ? period.label : `${period.label} ${year}`;
+  const label =
+    today.startsWith(year) || period.label.includes(year) ? period.label : `${period.label} ${year}`;
   const includesToday = period.from <= today && today <= period.to;
 
   function jumpToDate(pickedDate) {
@@ -32,21 +33,44 @@ export function RosterNavigator({ unit, date, today, onChange }) {
 
   return (
     <Row spread style={styles.navigator}>
-      <IconButton icon="chevron-left" label={`Previous ${unit}`} onPress={() => onChange(addLocalDays(date, -period.dayCount))} />
+      <IconButton
+        icon="chevron-left"
+        label={`Previous ${unit}`}
+        onPress={() => onChange(addLocalDays(date, -period.dayCount))}
+      />
       <Row style={styles.period}>
-        <Touchable aria-label={`${label}, go to a date`} onPress={() => setIsPickerOpen(true)} style={styles.dateButton}>
+        <Touchable
+          aria-label={`${label}, go to a date`}
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.dateButton}
+        >
           <Text variant="cardTitle" centered maxFontSizeMultiplier={1.5} style={styles.label}>
             {label}
           </Text>
           <Icon name="menu-down" tone="default" />
         </Touchable>
         {!includesToday && (
-          <IconButton icon="calendar-today" tone="primary" label="Go to today" onPress={() => onChange(today)} />
+          <IconButton
+            icon="calendar-today"
+            tone="primary"
+            label="Go to today"
+            onPress={() => onChange(today)}
+          />
         )}
       </Row>
-      <IconButton icon="chevron-right" label={`Next ${unit}`} onPress={() => onChange(addLocalDays(date, period.dayCount))} />
+      <IconButton
+        icon="chevron-right"
+        label={`Next ${unit}`}
+        onPress={() => onChange(addLocalDays(date, period.dayCount))}
+      />
       {isPickerOpen && (
-        <PickerDialog mode="date" title="Go to a date" value={date} onConfirm={jumpToDate} onDismiss={() => setIsPickerOpen(false)} />
+        <PickerDialog
+          mode="date"
+          title="Go to a date"
+          value={date}
+          onConfirm={jumpToDate}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
       )}
     </Row>
   );

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '..';
@@ -14,13 +15,15 @@ import { OtherShiftCard } from './OtherShiftCard';
 export function FeaturedShift({ shift, otherShifts, now }) {
   const { recordClockEvent, failedKind } = useClockRecorder();
   const { caseNoteAction, incidentAction } = useShiftActions(shift);
+  // After a tap the button changes in the first frame, and what surrounds it follows in the next.
+  const deferredShift = useDeferredValue(shift);
 
   return (
     <>
-      <FeaturedShiftCard shift={shift} now={now} />
+      <FeaturedShiftCard shift={deferredShift} now={now} />
       <RoundClockButton shift={shift} now={now} onClock={recordClockEvent} />
-      <ClockStatus shift={shift} failedKind={failedKind} />
-      {shift.status === 'in_progress' && (
+      <ClockStatus shift={deferredShift} failedKind={failedKind} />
+      {deferredShift.status === 'in_progress' && (
         <Row wrap gap="md">
           <Button variant="outlined" style={styles.action} {...caseNoteAction} />
           <Button variant="outlined" style={styles.action} {...incidentAction} />

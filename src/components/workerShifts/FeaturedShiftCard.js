@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider, Row, Tag, Text, Touchable } from '..';
@@ -35,7 +36,7 @@ function getTimingTag(shift, now, timeZone) {
   };
 }
 
-export function FeaturedShiftCard({ shift, now }) {
+export const FeaturedShiftCard = memo(function FeaturedShiftCard({ shift, now }) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const heading = shift.status === 'in_progress' ? 'Current shift' : 'Next shift';
@@ -73,7 +74,7 @@ export function FeaturedShiftCard({ shift, now }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar, Card, Sheet } from '..';
-import { SPACING } from '../../constants/theme';
+import { SIZE, SPACING } from '../../constants/theme';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { getWorkerShiftStatus } from '../../utils/clockState';
 import { getLocalDate } from '../../utils/dateTime';
@@ -14,12 +14,15 @@ import { WeekStripDay } from './WeekStripDay';
 
 // A day with several shifts shows the first of these statuses that it has.
 const STATUS_PRIORITY = ['in_progress', 'missed', 'scheduled', 'completed', 'cancelled'];
+const MIN_STRIP_WIDTH = 7 * SIZE.touchTarget;
 
 /** The status of each day in the week of `now`. A day opens its shift, or a list if it has several. */
-export function WeekStrip({ shifts, now }) {
+export const WeekStrip = memo(function WeekStrip({ shifts, now }) {
   const navigation = useNavigation();
   const timeZone = useTimeZone();
   const [listedDate, setListedDate] = useState(null);
+  // On a narrow phone the strip takes the screen's margins, so that each day stays a full touch target.
+  const isNarrow = useWindowDimensions().width < MIN_STRIP_WIDTH + 2 * (SPACING.lg + SPACING.xs);
   const listDayShifts = (date) =>
     shifts
       .filter((shift) => getLocalDate(shift.start, timeZone) === date)
@@ -35,7 +38,7 @@ export function WeekStrip({ shifts, now }) {
   const today = getLocalDate(now, timeZone);
 
   return (
-    <Card padded={false} style={styles.strip}>
+    <Card padded={false} style={[styles.strip, isNarrow && styles.narrowStrip]}>
       {listWeekDates(today).map((date) => {
         const dayShifts = listDayShifts(date);
         return (
@@ -68,8 +71,9 @@ export function WeekStrip({ shifts, now }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingVertical: SPACING.sm, paddingHorizontal: SPACING.xs },
+  narrowStrip: { alignSelf: 'center', width: MIN_STRIP_WIDTH, paddingHorizontal: 0 },
 });

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, EmptyState, QueryState, Screen } from '../../components';
@@ -32,7 +33,7 @@ export function WorkerHomeScreen() {
       {/* The offline banner takes the greeting's space, so the clock button stays on a small screen. */}
       {isOnline && <Greeting now={now} />}
       <QueueNotices now={now} updatedAt={query.dataUpdatedAt} />
-      <UnsentIncidentCard />
+      {!query.data && <UnsentIncidentCard />}
       <QueryState query={query} skeleton={<HomeSkeleton />} hasOfflineBanner>
         {() => <HomeSections now={now} />}
       </QueryState>
@@ -42,16 +43,22 @@ export function WorkerHomeScreen() {
 
 function HomeSections({ now }) {
   const { shifts } = useWorkerRoster();
+  const deferredShifts = useDeferredValue(shifts);
   const timeZone = useTimeZone();
   const { featuredShift, otherClockableShifts, finishedShift, unclosedShifts, upcomingShifts } =
     groupHomeShifts(shifts, now, timeZone);
-  const finishedShiftCard = finishedShift && <FinishedShiftCard shift={finishedShift} />;
-  // Between back-to-back shifts, the finished one must not push the clock button off a small screen.
+  const followUpCards = (
+    <>
+      <UnsentIncidentCard />
+      {finishedShift && <FinishedShiftCard shift={finishedShift} />}
+    </>
+  );
+  // These cards must not push an enabled clock button off a small screen.
   const isClockButtonEnabled = Boolean(featuredShift && getAvailableClockKind(featuredShift, now));
 
   return (
     <>
-      {!isClockButtonEnabled && finishedShiftCard}
+      {!isClockButtonEnabled && followUpCards}
       {featuredShift ? (
         <FeaturedShift shift={featuredShift} otherShifts={otherClockableShifts} now={now} />
       ) : (
@@ -64,11 +71,11 @@ function HomeSections({ now }) {
           />
         </Card>
       )}
-      {isClockButtonEnabled && finishedShiftCard}
+      {isClockButtonEnabled && followUpCards}
       {unclosedShifts.map((shift) => (
         <MissingClockEventNotice key={shift.id} shift={shift} />
       ))}
-      <WeekStrip shifts={shifts} now={now} />
+      <WeekStrip shifts={deferredShifts} now={now} />
       <OpenOffersCard />
       <NotificationPermissionCard />
       {(featuredShift || upcomingShifts.length > 0) && <UpcomingShifts shifts={upcomingShifts} />}
