@@ -1,15 +1,17 @@
 """The SQLite connection and the transaction that wraps each request and task."""
 
 import sqlite3
+import time
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
-from typing import Any
+from typing import Any, cast
 
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import Connection, event, insert
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from rosella.errors import ApiError
@@ -30,10 +32,33 @@ def configure_connection(connection: sqlite3.Connection, _connection_record: obj
     connection.execute("PRAGMA foreign_keys=ON")
 
 
+def begin_immediate(connection: Connection) -> None:
+    """Take the write lock before the first read, so that a check still holds at the commit.
+
+    SQLite's own wait backs off to 100 ms, which leaves the lock idle during a burst of clock-ins.
+    This waits 1 ms at a time instead.
+    """
+    driver_connection = cast(sqlite3.Connection, connection.connection.driver_connection)
+    deadline = time.monotonic() + BUSY_TIMEOUT_SECONDS
+    driver_connection.execute("PRAGMA busy_timeout=1")
+    try:
+        while not driver_connection.in_transaction:
+            try:
+                connection.exec_driver_sql("BEGIN IMMEDIATE")
+            except OperationalError as error:
+                is_busy = cast(sqlite3.Error, error.orig).sqlite_errorname.startswith("SQLITE_BUSY")
+                if not is_busy or time.monotonic() > deadline:
+                    raise
+    finally:
+        driver_connection.execute(f"PRAGMA busy_timeout={BUSY_TIMEOUT_SECONDS * 1000}")
+
+
 @event.listens_for(db.session, "after_begin")
 def emit_begin(session: Session, _transaction: object, connection: Connection) -> None:
-    # IMMEDIATE takes the write lock before the first read, so a check still holds at the commit.
-    connection.exec_driver_sql("BEGIN IMMEDIATE" if session.info.get("is_write") else "BEGIN")
+    if session.info.get("is_write"):
+        begin_immediate(connection)
+    else:
+        connection.exec_driver_sql("BEGIN")
 
 
 def init_database(app: Flask, database_path: Path) -> None:
@@ -69,6 +94,12 @@ def commit_transaction() -> None:
     db.session.commit()
     for callback in db.session.info.pop("after_commit", []):
         callback()
+
+
+def release_write_lock() -> None:
+    """Commit now, and run the rest of the request in a read transaction."""
+    commit_transaction()
+    db.session.info["is_write"] = False
 
 
 @contextmanager

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import Literal
 
 from flask import current_app
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from rosella.database import db, run_after_commit
 from rosella.models.user import Role, User
@@ -24,14 +24,18 @@ ChangeType = Literal[
     "organisation",
 ]
 
+# Built once, because nearly every write runs it while holding the write lock.
+COORDINATOR_IDS = select(User.id).where(
+    User.org_id == bindparam("org_id"), User.role == Role.COORDINATOR, User.active
+)
+
 
 def get_user_room(user_id: str) -> str:
     return f"user:{user_id}"
 
 
 def list_coordinator_ids(org_id: str) -> list[str]:
-    statement = select(User.id).where(User.org_id == org_id, User.role == Role.COORDINATOR, User.active)
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(COORDINATOR_IDS, {"org_id": org_id}))
 
 
 def is_socket_process_subscribed() -> bool:

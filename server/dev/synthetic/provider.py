@@ -198,6 +198,6 @@ def generate_provider(worker_count: int, week_count: int, now: datetime) -> Synt
                     provider, worker_index, last_week_start + timedelta(weeks=week_offset, days=day_offset)
                 )
         generator.insert_rows()
-    recheck_entries(true(), now)
+    recheck_entries(true())
     db.session.commit()
     return provider

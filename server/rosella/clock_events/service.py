@@ -4,7 +4,7 @@ from rosella.alerts.service import alert_coordinators
 from rosella.clock_events.mismatches import find_mismatch
 from rosella.clock_events.schemas import ClockEventRequest, ClockEventResponse, ClockEventSummary
 from rosella.database import db
-from rosella.errors import RuleError
+from rosella.errors import ForbiddenError, RuleError
 from rosella.live_updates import publish_change
 from rosella.models.alert import AlertKind
 from rosella.models.clock_event import ClockEvent, ClockMismatch, ClockSource
@@ -67,9 +67,13 @@ def record_clock_event(body: ClockEventRequest, *, worker: User, now: datetime) 
     if db.session.get(ClockEvent, body.id):
         return get_or_404(select_visible_clock_events(worker), body.id), False
 
+    if worker.is_coordinator and not db.session.scalar(
+        select_ever_held_shifts(worker).filter_by(id=body.shift_id)
+    ):
+        raise ForbiddenError("a coordinator can only send events for a shift that they held as a worker")
     shift = get_or_404(select_ever_held_shifts(worker), body.shift_id)
     entry = db.session.scalar(
-        select_visible_timesheet_entries(worker).where(TimesheetEntry.shift_id == shift.id)
+        select_visible_timesheet_entries(worker).filter_by(shift_id=shift.id, worker_id=worker.id)
     )
     event = ClockEvent(
         **body.model_dump(), org_id=worker.org_id, worker_id=worker.id, shift=shift, server_time=now
@@ -85,7 +89,7 @@ def record_clock_event(body: ClockEventRequest, *, worker: User, now: datetime) 
         clock_in(event, worker)
     else:
         clock_out(event, worker, entry)
-    recheck_worker_entries(worker.id, event.effective_time, now)
+    recheck_worker_entries(worker.id, event.effective_time)
     return event, True
 
 

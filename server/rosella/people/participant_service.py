@@ -95,7 +95,7 @@ def update_participants(
     if previous_address_by_id:
         move_home_shifts(previous_address_by_id, coordinator=coordinator, now=now)
     if changed_ids := list(changes_by_id):
-        recheck_participant_entries(changed_ids, now)
+        recheck_participant_entries(changed_ids)
         worker_ids = db.session.scalars(select_rostered_worker_ids(changed_ids, now)).all()
         publish_change("participant", changed_ids[0], org_id=coordinator.org_id, worker_ids=worker_ids)
 

@@ -65,7 +65,7 @@ def approve_entries(condition: ColumnElement[bool], coordinator: User, now: date
 def withdraw_approvals(condition: ColumnElement[bool], coordinator: User, now: datetime) -> ApprovalResponse:
     row_keys = update_entries(condition & IS_APPROVED, coordinator, approved_by=None)
     record_entry_action(row_keys, EntryAction.WITHDRAW_APPROVAL, {}, actor=coordinator, now=now)
-    recheck_entries(condition, now)
+    recheck_entries(condition)
     return ApprovalResponse(approval_id=None, entry_count=len(row_keys))
 
 

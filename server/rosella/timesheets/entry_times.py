@@ -104,4 +104,4 @@ def write_times(
     entry.version += 1
     db.session.add(entry)
     advance_shift(edit, is_finished=clock_out is not None)
-    recheck_worker_entries(edit.worker.id, clock_in, edit.now)
+    recheck_worker_entries(edit.worker.id, clock_in)

@@ -53,25 +53,21 @@ EVENT_CONDITION_BY_FLAG: dict[Flag, ColumnElement[bool]] = {
 }
 
 
-def build_time_conditions(now: datetime) -> dict[Flag, ColumnElement[bool]]:
-    is_open = and_(TimesheetEntry.clocked_in_at.is_not(None), TimesheetEntry.clocked_out_at.is_(None))
-    return {
-        Flag.VARIANCE: func.abs(CLOCKED_MINUTES - ROSTERED_MINUTES) > MAX_VARIANCE_MINUTES,
-        Flag.NO_CLOCK_OUT: and_(is_open, Shift.end < now - CLOCK_OUT_GRACE),
-    }
-
-
 def match_either_event(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     return exists().where(IS_ENTRY_EVENT, condition).correlate_except(ClockEvent)
 
 
+HAS_VARIANCE = func.abs(CLOCKED_MINUTES - ROSTERED_MINUTES) > MAX_VARIANCE_MINUTES
+# Reads each clock event once, where `build_flag_conditions` reads it once for each flag.
+HAS_FLAGGED_EVENT = match_either_event(or_(*EVENT_CONDITION_BY_FLAG.values()))
+
+
+def match_no_clock_out(now: datetime) -> ColumnElement[bool]:
+    is_open = and_(TimesheetEntry.clocked_in_at.is_not(None), TimesheetEntry.clocked_out_at.is_(None))
+    return and_(is_open, Shift.end < now - CLOCK_OUT_GRACE)
+
+
 def build_flag_conditions(now: datetime) -> dict[Flag, ColumnElement[bool]]:
-    return build_time_conditions(now) | {
+    return {Flag.VARIANCE: HAS_VARIANCE, Flag.NO_CLOCK_OUT: match_no_clock_out(now)} | {
         flag: match_either_event(condition) for flag, condition in EVENT_CONDITION_BY_FLAG.items()
     }
-
-
-def match_any_flag(now: datetime) -> ColumnElement[bool]:
-    """Read each clock event once, where `build_flag_conditions` reads it once for each flag."""
-    has_flagged_event = match_either_event(or_(*EVENT_CONDITION_BY_FLAG.values()))
-    return or_(*build_time_conditions(now).values(), has_flagged_event)

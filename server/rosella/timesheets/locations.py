@@ -49,6 +49,6 @@ def adopt_location(shift_id: str, event_id: str, *, coordinator: User, now: date
         set_shift_coordinates(edit.shift, None, None)
     else:
         set_shift_coordinates(edit.shift, event.lat, event.lng)
-    recheck_participant_entries([participant.id], now)
+    recheck_participant_entries([participant.id])
     edit.record_action(EntryAction.ADOPT_LOCATION, {"lat": {"to": event.lat}, "lng": {"to": event.lng}})
     return edit.load_detail()

@@ -38,10 +38,12 @@ from rosella.models.user import User
 from rosella.permissions import get_or_404, select_visible_users
 from rosella.timesheets.flags import (
     CLOCKED_MINUTES,
+    HAS_FLAGGED_EVENT,
+    HAS_VARIANCE,
     ROSTERED_MINUTES,
     Flag,
     build_flag_conditions,
-    match_any_flag,
+    match_no_clock_out,
 )
 from rosella.timesheets.overlaps import HAS_OVERLAP
 from rosella.timesheets.schemas import TimesheetQuery, TimesheetRow, TimesheetState
@@ -66,6 +68,7 @@ IS_CORRECTION_REQUESTED = exists().where(
 AWAITS_DECISION = or_(NEEDS_REVIEW, IS_CORRECTION_REQUESTED)
 IS_APPROVED = TimesheetEntry.approved_by.is_not(None)
 IS_FINISHED = TimesheetEntry.clocked_out_at.is_not(None)
+HAS_CLOCKED_TIME_PROBLEM = or_(HAS_VARIANCE, HAS_FLAGGED_EVENT, HAS_OVERLAP)
 
 
 def match_missed_shifts(now: datetime) -> ColumnElement[bool]:
@@ -79,7 +82,7 @@ def match_missed_rows(now: datetime) -> ColumnElement[bool]:
 
 
 def match_flag_or_overlap(now: datetime) -> ColumnElement[bool]:
-    return or_(match_any_flag(now), HAS_OVERLAP)
+    return or_(match_no_clock_out(now), HAS_CLOCKED_TIME_PROBLEM)
 
 
 def build_state(now: datetime) -> ColumnElement[str]:

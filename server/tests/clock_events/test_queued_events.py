@@ -82,3 +82,14 @@ def test_second_clock_in_is_stored_for_review(worker_client, shift):
 
 def test_shift_that_the_worker_never_held_is_not_found(worker_client):
     assert sync_event(worker_client, create_shift(create_user()), "in", "09:00").status_code == 404
+
+
+def test_event_queued_before_a_promotion_is_stored(coordinator_client, worker, worker_client, shift):
+    run_periodic_task_at("2027-03-08 14:00")
+    coordinator_client.patch(f"/users/{worker.id}", json={"role": "coordinator"})
+
+    assert sync_event(worker_client, shift, "in", "09:00").json["shift"]["status"] == "in_progress"
+
+
+def test_coordinator_cannot_clock_another_persons_shift(coordinator_client, shift):
+    assert sync_event(coordinator_client, shift, "in", "09:00").status_code == 403
