@@ -49,5 +49,11 @@ export function useRosterWeek({ weekStart, view, statuses, searchText, now }) {
     [allRows, statuses, searchText],
   );
 
-  return { query, weekShifts, days, rows, refetchWeek: () => Promise.all([query.refetch(), peopleQuery.refetch()]) };
+  return {
+    query,
+    weekShifts,
+    days,
+    rows,
+    refetchWeek: () => Promise.all([query.refetch(), peopleQuery.refetch()]),
+  };
 }

@@ -23,7 +23,9 @@ export const NO_WORKER_NAME = 'No worker';
 
 /** Returns the shifts whose display status at `now` is one of `statuses`, or all when `statuses` is empty. */
 export function filterShiftsByStatus(shifts, statuses, now) {
-  return statuses.length === 0 ? shifts : shifts.filter((shift) => statuses.includes(getDisplayStatus(shift, now)));
+  return statuses.length === 0
+    ? shifts
+    : shifts.filter((shift) => statuses.includes(getDisplayStatus(shift, now)));
 }
 
 /**
@@ -35,7 +37,12 @@ export function filterShiftsByStatus(shifts, statuses, now) {
  */
 export function buildRosterRows({ shifts, people, view, dates, timeZone }) {
   const { idField, nameField } = PERSON_FIELDS[view];
-  const createRow = (personId, name, isActive) => ({ personId, name, isActive, shiftsByDay: dates.map(() => []) });
+  const createRow = (personId, name, isActive) => ({
+    personId,
+    name,
+    isActive,
+    shiftsByDay: dates.map(() => []),
+  });
   const rowsByPersonId = new Map([
     [null, createRow(null, NO_WORKER_NAME, true)],
     ...people.map(({ id, name, active }) => [id, createRow(id, name, active)]),
@@ -54,7 +61,9 @@ export function buildRosterRows({ shifts, people, view, dates, timeZone }) {
     rowsByPersonId.get(personId).shiftsByDay[dayIndex].push(shift);
   }
 
-  return [...rowsByPersonId.values()].filter((row) => (row.isActive && row.personId !== null) || hasShifts(row));
+  return [...rowsByPersonId.values()].filter(
+    (row) => (row.isActive && row.personId !== null) || hasShifts(row),
+  );
 }
 
 export function hasShifts(row) {
