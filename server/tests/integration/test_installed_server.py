@@ -1,5 +1,6 @@
 """Installs the server outside the checkout, as the deployment page says, and runs the main job."""
 
+import os
 import subprocess
 import venv
 from datetime import UTC, datetime, timedelta
@@ -25,6 +26,8 @@ def installed_stack(request, tmp_path_factory):
     requirement = build_wheel(directory) if request.param == "wheel" else git_url
     venv.create(directory / "venv", with_pip=True)
     bin_directory = directory / "venv" / "bin"
+    locked_install = ["poetry", "-C", SERVER_DIRECTORY, "install", "--only", "main", "--no-root"]
+    subprocess.run(locked_install, env={**os.environ, "VIRTUAL_ENV": str(directory / "venv")}, check=True)
     subprocess.run([bin_directory / "pip", "install", "--quiet", requirement], check=True)
     stack = ProductionStack(directory, bin_directory=bin_directory)
     with stack.run_processes():
