@@ -1,4 +1,4 @@
-"""The one write path of shifts: applies transitions with all of their effects."""
+"""Applies every change of a shift's status, worker or times, with all of its effects."""
 
 from collections.abc import Sequence
 from datetime import datetime

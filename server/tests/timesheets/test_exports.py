@@ -47,6 +47,15 @@ def test_name_that_looks_like_a_formula_stays_text(coordinator_client, worker, e
     assert [row["Participant"] for row in read_export(coordinator_client, export_name)] == ["'=1+1"]
 
 
+def test_export_leaves_the_stored_name_unchanged(coordinator_client, worker):
+    participant = create_participant("=1+1")
+    create_entry(worker, participant=participant)
+
+    read_export(coordinator_client, "export")
+
+    assert coordinator_client.get(f"/participants/{participant.id}").json["name"] == "=1+1"
+
+
 def test_payroll_export_splits_minutes_at_local_midnight(coordinator_client, coordinator):
     worker = create_user(payroll_id="E102")
     create_entry(worker, "2027-03-05 22:00", "2027-03-06 06:00", kilometres=12.5, approved_by=coordinator.id)
