@@ -50,6 +50,10 @@ class ProductionStack:
         for unit_name in ("web", "sockets", "worker", "beat"):
             self.add_unit(unit_name, unit_name)
 
+    def build_command(self, program: str, *arguments: str) -> list[str]:
+        # `poetry -C server install` gives scripts a relative shebang, which fails in any other directory.
+        return [str(self.bin_directory / "python"), str(self.bin_directory / program), *arguments]
+
     def add_process(self, name: str, command: list[str], port: int | None) -> ManagedProcess:
         self.processes[name] = ManagedProcess(
             command, dict(self.environment), self.directory / f"{name}.log", port
@@ -61,14 +65,14 @@ class ProductionStack:
         (command_line,) = re.findall(r"^ExecStart=/opt/rosella/bin/(.+)$", unit_text, re.MULTILINE)
         port = find_free_port() if "--bind" in command_line else None
         program, *arguments = shlex.split(re.sub(r"(?<=127\.0\.0\.1:)\d+", str(port), command_line))
-        return self.add_process(name, [str(self.bin_directory / program), *arguments], port)
+        return self.add_process(name, self.build_command(program, *arguments), port)
 
     def get_url(self, name: str = "web") -> str:
         return f"http://127.0.0.1:{self.processes[name].port}"
 
     def run_flask(self, *arguments: str, **settings: str) -> subprocess.CompletedProcess[str]:
         return subprocess.run(  # noqa: S603
-            [self.bin_directory / "flask", *arguments],
+            self.build_command("flask", *arguments),
             env=self.environment | settings,
             cwd=self.directory,
             capture_output=True,
