@@ -11,6 +11,7 @@ import { TAB_ROLE } from '../src/navigation/TabBar';
 import { createHttpClient } from '../src/services/api/httpClient';
 import { createSessionStore } from '../src/stores/sessionStore';
 import { COORDINATOR, ORGANISATION, toInstant, WORKER } from './fixtures';
+import { validateTextNodes } from './validateTextNodes';
 
 const API_URL = 'https://api.example.org';
 const FRAME_MS = 16;
@@ -138,6 +139,7 @@ export async function flushUpdates(action) {
     await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
   }
   jest.setSystemTime(currentTime);
+  validateTextNodes(screen.toJSON());
 }
 
 function createServices(records) {

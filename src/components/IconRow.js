@@ -22,7 +22,6 @@ export function IconRow({ icon, tone, action, children }) {
 
   return (
     <View>
-      {' '}
       <Row>
         <Icon name={icon} size={ICON_SIZE} tone={tone} />
         <Text tone={tone} style={styles.text}>
